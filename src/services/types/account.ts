@@ -1,0 +1,7 @@
+export interface Account {
+  signOut(): Promise<void>;
+}
+
+export interface Billing {
+  restore(): Promise<unknown>;
+}
