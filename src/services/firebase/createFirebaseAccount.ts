@@ -1,0 +1,50 @@
+import type {FirebaseOptions} from 'firebase/app';
+import type {Persistence} from 'firebase/auth';
+import type {AccountResult} from '../../domain/account';
+import type {Account} from '../types';
+import type {FirebaseClients} from './connectAccount';
+
+export interface FirebaseAccountOptions {
+  /** Null when the build has no Firebase project: every call then fails with `notConfigured`. */
+  firebaseOptions: FirebaseOptions | null;
+  getPersistence: () => Persistence | Promise<Persistence>;
+  /** Runs once, after the clients are created and before they make any request. */
+  configureClients?: (clients: FirebaseClients) => void;
+}
+
+/** Returns an `Account` that evaluates the Firebase SDK on first use, not at launch. */
+export function createFirebaseAccount({
+  firebaseOptions,
+  getPersistence,
+  configureClients,
+}: FirebaseAccountOptions): Account {
+  let connection: Promise<Account> | undefined;
+
+  async function connect(options: FirebaseOptions): Promise<Account> {
+    const {connectAccount} = await import('./connectAccount');
+    return connectAccount(options, await getPersistence(), configureClients);
+  }
+
+  async function send<Value>(
+    request: (account: Account) => Promise<AccountResult<Value>>,
+  ): Promise<AccountResult<Value>> {
+    if (!firebaseOptions) {
+      return {ok: false, reason: 'notConfigured'};
+    }
+    connection ??= connect(firebaseOptions);
+    // The SDK throws on creation when `firebaseOptions` lacks a required value.
+    return connection.then(request, () => ({
+      ok: false,
+      reason: 'notConfigured',
+    }));
+  }
+
+  return {
+    requestCode: email => send(account => account.requestCode(email)),
+    signIn: (email, code) => send(account => account.signIn(email, code)),
+    signOut: () => send(account => account.signOut()),
+    fetchEntitlement: () => send(account => account.fetchEntitlement()),
+    verifyReceipt: receipt => send(account => account.verifyReceipt(receipt)),
+    deleteAccount: () => send(account => account.deleteAccount()),
+  };
+}
