@@ -1,0 +1,24 @@
+import {StyleSheet} from 'react-native';
+import {sizes, spacing} from '../../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget + 2 * spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
+  side: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  sideOfTitle: {flexBasis: 0},
+  left: {flexShrink: 1},
+  right: {justifyContent: 'flex-end'},
+  title: {flexShrink: 1},
+});

@@ -1,0 +1,57 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {TextTone} from '../../../theme/colors';
+import {sizes} from '../../../theme/metrics';
+import {AppText} from '../AppText/AppText';
+import {Icon} from '../Icon/Icon';
+import {Touchable} from '../Touchable/Touchable';
+import {styles} from './styles';
+
+interface ChipProps {
+  label: string;
+  icon?: LucideIcon;
+  iconTone?: TextTone;
+  trailingIcon?: LucideIcon;
+  /** Makes the chip a button. */
+  onPress?: () => void;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  accessibilityHint?: string;
+}
+
+export function Chip({
+  label,
+  icon,
+  iconTone = 'accent',
+  trailingIcon,
+  onPress,
+  accessibilityLabel = label,
+  accessibilityHint,
+}: ChipProps): ReactElement {
+  const pill = (
+    <View style={styles.pill}>
+      {icon && <Icon icon={icon} size={sizes.iconSmall} tone={iconTone} />}
+      <AppText variant="bodyStrong" align="center" style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon icon={trailingIcon} size={sizes.iconSmall} />}
+    </View>
+  );
+  if (!onPress) {
+    return (
+      <View accessible aria-label={accessibilityLabel} style={styles.container}>
+        {pill}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
+      onPress={onPress}
+      style={[styles.container, styles.touchTarget]}>
+      {pill}
+    </Touchable>
+  );
+}

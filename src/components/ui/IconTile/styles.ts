@@ -1,0 +1,14 @@
+import {StyleSheet} from 'react-native';
+import {colors} from '../../../theme/colors';
+import {radii} from '../../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  tile: {
+    width: 46,
+    height: 46,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.accentTint,
+  },
+});
