@@ -60,5 +60,6 @@ export const typography = {
   captionStrong: defineVariant(fonts.semiBold, 13, 18, 2),
   /** Text in a cell that cannot grow: a weekday, a calendar day, a chart axis. */
   cell: defineVariant(fonts.medium, 14, 18, 1.3),
+  fine: defineVariant(fonts.regular, 12, 16, 1.5),
 } as const;
 export type TextVariant = keyof typeof typography;
