@@ -15,7 +15,7 @@ const CONFLICT_SEARCH_DAY_COUNT = 9;
 export type ScheduleDraft = Omit<Schedule, 'id' | 'active' | 'createdAt'>;
 
 export interface ScheduleErrors {
-  time?: 'invalidTime' | 'overlap';
+  time?: 'invalidTime' | 'overlap' | 'limitReached';
   days?: 'noDays';
   snoozeMinutes?: 'snoozeOutOfRange';
   lockMinutes?: 'lockOutOfRange';

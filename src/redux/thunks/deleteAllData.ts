@@ -1,0 +1,26 @@
+import {allDataDeleted} from '../rootReducer';
+import type {AppThunk} from '../types';
+import {signOut} from './account';
+import {dismissWindDown} from './playback';
+
+/** Resolves with false when the system refused part of the deletion. */
+export const deleteAllData =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, {persistence, reconciler, crashReporter}) => {
+    try {
+      await dispatch(dismissWindDown());
+      if (getState().account.user) {
+        await dispatch(signOut());
+      }
+      dispatch(allDataDeleted());
+      await persistence.flush();
+      await Promise.all([
+        persistence.removeAllRows(),
+        reconciler.clearDevice(),
+      ]);
+      return true;
+    } catch (error) {
+      crashReporter.captureError(error);
+      return false;
+    }
+  };

@@ -1,0 +1,54 @@
+import {notificationPressed} from '../slices/alarm';
+import {foregroundChanged, storageStatusChanged} from '../slices/device';
+import type {AppThunk} from '../types';
+import {readPermissions, RECONCILED_PERMISSIONS} from './permissions';
+import {subscribeToPlayback} from './playback';
+
+/** Rereads what can change outside the app, then reconciles. Does nothing until storage has been read. */
+export const refreshDevice =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {reconciler}) => {
+    if (getState().device.storageStatus === 'ready') {
+      await Promise.all([
+        reconciler.reconcileDevice(),
+        dispatch(readPermissions(RECONCILED_PERMISSIONS)),
+      ]);
+    }
+  };
+
+/** Reads storage and, when that succeeds, starts the reconciler. */
+export const loadStoredData =
+  (options = {quarantineCorruptRows: false}): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {persistence, reconciler}) => {
+    const [isLoaded] = await Promise.all([
+      persistence.load(options),
+      dispatch(readPermissions(RECONCILED_PERMISSIONS)),
+    ]);
+    if (isLoaded) {
+      const firstRun = reconciler.start();
+      dispatch(storageStatusChanged('ready'));
+      await firstRun;
+    }
+  };
+
+/** Runs once per process, with or without a screen. */
+export const launchApp =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _getState, {clock, lifecycle, notifier}) => {
+    dispatch(foregroundChanged(lifecycle.isForeground()));
+    dispatch(subscribeToPlayback());
+    const loading = dispatch(loadStoredData());
+
+    lifecycle.onChange(isForeground => {
+      dispatch(foregroundChanged(isForeground));
+      void dispatch(refreshDevice());
+    });
+    notifier.onEvent(async event => {
+      await loading;
+      if (event.type === 'pressed') {
+        dispatch(notificationPressed(clock.now().toISOString()));
+      }
+      await dispatch(refreshDevice());
+    });
+    return loading;
+  };
