@@ -52,10 +52,10 @@ export const scenePalettes = {
     glow: '#7FD6D0',
   },
   sunset: {
-    sky: ['#17142F', '#2E1F47', '#6B3552', '#D9805F'],
+    sky: ['#17142F', '#2E1F47', '#693450', '#D9805F'],
     hills: '#43254A',
     pines: '#1E1430',
-    lake: ['#6A3A4E', '#130F26'],
+    lake: ['#66374B', '#130F26'],
     glow: '#FFB37A',
   },
   night: {

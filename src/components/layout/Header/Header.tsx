@@ -25,11 +25,9 @@ export function Header({
   right,
 }: HeaderProps): ReactElement {
   const {t} = useTranslation();
-  // With a title, sides of equal width keep it centred.
-  const sideStyle = [styles.side, Boolean(title) && styles.sideOfTitle];
   return (
     <View style={styles.header}>
-      <View style={[sideStyle, styles.left]}>
+      <View style={[styles.side, styles.left]}>
         {onBack && (
           <IconButton
             icon={ChevronLeft}
@@ -51,7 +49,7 @@ export function Header({
           {title}
         </AppText>
       ) : null}
-      <View style={[sideStyle, styles.right]}>{right}</View>
+      <View style={[styles.side, styles.right]}>{right}</View>
     </View>
   );
 }

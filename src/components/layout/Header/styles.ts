@@ -17,7 +17,6 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  sideOfTitle: {flexBasis: 0},
   left: {flexShrink: 1},
   right: {justifyContent: 'flex-end'},
   title: {flexShrink: 1},

@@ -65,6 +65,7 @@ export function SheetPanel({
   }, [offset]);
 
   const drag = Gesture.Pan()
+    .withTestId('sheet-drag')
     .onUpdate(event => {
       offset.value = Math.max(0, event.translationY);
     })

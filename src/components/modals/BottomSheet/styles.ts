@@ -34,7 +34,12 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xs,
   },
-  titles: {gap: spacing.xxs, marginBottom: spacing.xs},
+  titles: {
+    alignSelf: 'center',
+    maxWidth: 310,
+    gap: spacing.xxs,
+    marginBottom: spacing.xs,
+  },
   footer: {
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,

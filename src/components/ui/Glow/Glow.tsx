@@ -7,12 +7,16 @@ interface GlowProps {
   color: string;
   /** Opacity at the centre. */
   opacity: number;
-  /** Offsets from the parent's edges. The glow fills its parent by default. */
+  /** Absolute position in the parent, which the glow fills by default. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** A soft elliptical light that fades to nothing at its edges. */
-export function Glow({color, opacity, style}: GlowProps): ReactElement {
+export function Glow({
+  color,
+  opacity,
+  style = styles.fill,
+}: GlowProps): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={[styles.glow, style]}>

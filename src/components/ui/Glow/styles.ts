@@ -1,12 +1,6 @@
 import {StyleSheet} from 'react-native';
 
 export const styles = StyleSheet.create({
-  glow: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    pointerEvents: 'none',
-  },
+  glow: {position: 'absolute', pointerEvents: 'none'},
+  fill: {inset: 0},
 });

@@ -4,8 +4,8 @@ import {radii} from '../../../theme/metrics';
 
 export const styles = StyleSheet.create({
   tile: {
-    width: 46,
-    height: 46,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,

@@ -8,14 +8,9 @@ const CRESCENT_PATH = 'M47.5 0.06A50 50 0 1 0 95.7 70.3A43 43 0 0 1 47.5 0.06Z';
 
 /** The crescent, `size` points wide. Its glow extends beyond that and takes no layout space. */
 export function Moon({size = 104}: {size?: number}): ReactElement {
-  const offset = -size * 0.9;
   return (
     <View aria-hidden style={{width: size, height: size}}>
-      <Glow
-        color={colors.accent}
-        opacity={0.36}
-        style={{top: offset, right: offset, bottom: offset, left: offset}}
-      />
+      <Glow color={colors.accent} opacity={0.36} style={{inset: -size * 0.9}} />
       <View>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Path d={CRESCENT_PATH} fill={colors.moon} />

@@ -55,7 +55,7 @@ export const Scene = memo(function Scene({
         </View>
       </View>
       <View style={{flex: 1 - horizon}}>
-        <Gradient stops={palette.lake} />
+        <Gradient stops={[...palette.lake, palette.lake[1]]} />
         <View>
           <Svg
             width="100%"

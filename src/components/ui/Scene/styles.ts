@@ -5,7 +5,6 @@ export const styles = StyleSheet.create({
   fill: {position: 'absolute', inset: 0, pointerEvents: 'none'},
   sky: {justifyContent: 'flex-end', overflow: 'hidden'},
   horizonGlow: {
-    top: 'auto',
     right: -110,
     bottom: -140,
     left: -110,

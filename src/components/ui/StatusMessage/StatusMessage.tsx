@@ -36,11 +36,15 @@ export function StatusMessage({
           <Moon size={88} />
         )}
       </View>
-      <AppText role="heading" variant="title" align="center">
+      <AppText
+        role="heading"
+        variant="title"
+        align="center"
+        style={styles.text}>
         {title}
       </AppText>
       {message ? (
-        <AppText tone="secondary" align="center" style={styles.message}>
+        <AppText tone="secondary" align="center" style={styles.text}>
           {message}
         </AppText>
       ) : null}

@@ -23,6 +23,6 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.accentTint,
   },
-  message: {paddingHorizontal: spacing.md},
+  text: {alignSelf: 'center', maxWidth: 300},
   actions: {gap: spacing.sm, marginTop: spacing.lg},
 });

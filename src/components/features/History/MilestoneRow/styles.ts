@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.xxs,
     rowGap: spacing.sm,
+    marginBottom: spacing.xxs,
     marginHorizontal: -spacing.xs,
   },
   milestone: {flexGrow: 1, alignItems: 'center', gap: spacing.xs},

@@ -4,7 +4,7 @@ import {spacing} from '../../../../theme/metrics';
 
 export const styles = StyleSheet.create({
   card: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
@@ -17,7 +17,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.md,
     rowGap: spacing.xs,
-    marginTop: spacing.xs,
     marginHorizontal: spacing.xs,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xl,
