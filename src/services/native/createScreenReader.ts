@@ -1,0 +1,9 @@
+import {AccessibilityInfo} from 'react-native';
+import type {ScreenReader} from '../types';
+
+export function createScreenReader(): ScreenReader {
+  return {
+    isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    announce: message => AccessibilityInfo.announceForAccessibility(message),
+  };
+}
