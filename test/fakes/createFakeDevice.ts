@@ -57,6 +57,7 @@ export function createFakeDisplay(platform: PhonePlatform): FakeDisplay {
 export interface FakeScreenReader extends ScreenReader {
   /** The messages that were spoken, oldest first. A disabled reader speaks none. */
   readonly announcements: string[];
+  isEnabledSync(): boolean;
   setEnabled(isEnabled: boolean): void;
 }
 
@@ -66,6 +67,7 @@ export function createFakeScreenReader(): FakeScreenReader {
   return {
     announcements,
     isEnabled: async () => isEnabled,
+    isEnabledSync: () => isEnabled,
     announce(message) {
       if (isEnabled) {
         announcements.push(message);

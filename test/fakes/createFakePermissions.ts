@@ -29,6 +29,8 @@ export const FRESH_INSTALL_PERMISSIONS: PermissionStatuses = {
 };
 
 export interface FakePermissions extends Permissions {
+  /** The statuses that were set, whether or not this platform supports them. */
+  readonly statuses: PermissionStatuses;
   /** The prompts that were shown, oldest first. */
   readonly prompts: PermissionKind[];
   /** The system settings that were opened, oldest first. */
@@ -56,6 +58,7 @@ export function createFakePermissions(
   }
 
   return {
+    statuses,
     prompts,
     openedSettings,
     getStatusSync,

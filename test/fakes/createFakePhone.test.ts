@@ -1,5 +1,5 @@
+import {buildLockSelection} from '../builders';
 import {createFakePhone} from './createFakePhone';
-import {buildLockSelection} from './createFakePickers';
 import {MAX_READABLE_ROW_BYTES} from './createFakeStorage';
 
 const NOW = '2027-01-11T20:00:00.000Z';
@@ -148,7 +148,7 @@ describe('app locker', () => {
 
   async function launchWithLock(appCount = 3) {
     const {phone, services} = launchPhone();
-    phone.appLocker.setSelection(buildLockSelection(appCount));
+    phone.appLocker.setSelection(buildLockSelection({appCount}));
     services.appLocker.storeWindows([
       {
         startAt: '2027-01-11T23:30:00.000Z',

@@ -89,15 +89,16 @@ export function createFakePhone(options: FakePhoneOptions) {
     fakes.display.setShowWhenLocked(false);
   }
 
-  /** Starts a process, after killing the running one. */
+  /** Starts a process, after killing the running one. `overrides` replace the phone's own fakes. */
   function createServices(
     {isForeground}: LaunchOptions = {isForeground: true},
+    overrides: Partial<Pick<Services, keyof typeof fakes>> = {},
   ): Services {
     killApp();
     lifecycle.setForeground(isForeground);
     appProcess = createFakeProcess(clock, lifecycle);
     return {
-      ...appProcess.bindServices(fakes),
+      ...appProcess.bindServices({...fakes, ...overrides}),
       clock: appProcess.clock,
       FaceCamera: camera.createView(appProcess.clock),
       TimePicker: timePicker.View,

@@ -1,6 +1,6 @@
 import {type ComponentType, useEffect} from 'react';
-import type {LockSelection} from '../../src/domain/types';
 import type {AppPickerProps, TimePickerProps} from '../../src/services/types';
+import {buildLockSelection} from '../builders';
 import type {FakeAppLocker} from './createFakeAppLocker';
 
 interface FakePicker<Props> {
@@ -63,18 +63,6 @@ export function createFakeTimePicker(): FakeTimePicker {
   };
 }
 
-export function buildLockSelection(
-  appCount: number,
-  categoryCount = 0,
-): LockSelection {
-  return {
-    id: 'locked-apps',
-    token: `token-${appCount}-${categoryCount}`,
-    appCount,
-    categoryCount,
-  };
-}
-
 export interface FakeAppPicker extends FakePicker<AppPickerProps> {
   /** Stores the selection in the app locker, reports it and closes the picker. */
   select(appCount: number, categoryCount?: number): void;
@@ -89,7 +77,7 @@ export function createFakeAppPicker(appLocker: FakeAppLocker): FakeAppPicker {
       const {onChange, onClose} = picker.getProps();
       const selection =
         appCount + categoryCount > 0
-          ? buildLockSelection(appCount, categoryCount)
+          ? buildLockSelection({appCount, categoryCount})
           : null;
       appLocker.setSelection(selection);
       onChange(selection);

@@ -1,0 +1,3 @@
+export default async function stopPreviewServer() {
+  await globalThis.previewServer.close();
+}
