@@ -16,6 +16,10 @@ const ENVIRONMENT = {
   ...process.env,
   // Otherwise Google's auth library probes for a cloud metadata server.
   METADATA_SERVER_DETECTION: 'none',
+  // Otherwise the CLI lists the functions through a server that listens on every interface.
+  FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+  // In seconds. The default of 10 is too short on a busy machine.
+  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
   NO_UPDATE_NOTIFIER: '1',
 };
 
@@ -45,7 +49,8 @@ async function runWithEmulators(command: string): Promise<number> {
       'emulators:exec',
       '--only=auth,firestore,functions',
       `--project=${PROJECT_ID}`,
-      '--log-verbosity=QUIET',
+      // The functions' output still goes to firebase-debug.log.
+      '--log-verbosity=SILENT',
       command,
     ],
     // In a process group of its own, one signal reaches both the CLI and `command`.

@@ -61,3 +61,7 @@ export interface Plan {
   /** 0 when the store offers this user no trial. */
   trialDays: number;
 }
+
+/** Why a purchase or a restore did not end in premium. */
+export type CheckoutFailureReason =
+  AccountFailure['reason'] | BillingFailure['reason'] | 'nothingToRestore';

@@ -1,4 +1,4 @@
-import {extractDigits, parseEmail} from './signIn';
+import {extractDigits, parseEmail, updateCode} from './signIn';
 
 describe('parseEmail', () => {
   it('trims and lower-cases the address', () => {
@@ -34,5 +34,19 @@ describe('parseEmail', () => {
 describe('extractDigits', () => {
   it.each(['123 456', '123-456', ' 123456\n'])('reads %j as 123456', input => {
     expect(extractDigits(input)).toBe('123456');
+  });
+});
+
+describe('updateCode', () => {
+  it('appends a typed digit', () => {
+    expect(updateCode('12', '123')).toBe('123');
+  });
+
+  it('ignores a seventh digit', () => {
+    expect(updateCode('123456', '1234567')).toBe('123456');
+  });
+
+  it('replaces typed digits with a pasted code', () => {
+    expect(updateCode('98', '98123 456')).toBe('123456');
   });
 });

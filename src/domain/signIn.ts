@@ -23,3 +23,11 @@ export function parseEmail(input: string): string | null {
 export function extractDigits(input: string): string {
   return input.replace(/\D/g, '');
 }
+
+/** Returns the code after its field changed to `input`. A whole pasted code replaces `previousCode`. */
+export function updateCode(previousCode: string, input: string): string {
+  const digits = extractDigits(input);
+  const appendedDigits = digits.slice(previousCode.length);
+  const code = appendedDigits.length >= CODE_LENGTH ? appendedDigits : digits;
+  return code.slice(0, CODE_LENGTH);
+}

@@ -7,8 +7,8 @@ interface MailContent {
 }
 
 const HEADING = 'Your sign-in code';
-const INSTRUCTION = 'Enter this code in the Bedward app.';
-const VALIDITY = `It works once, for the next ${CODE_LIFETIME_MINUTES} minutes.`;
+const INSTRUCTION = 'Enter it in the Bedward app.';
+const VALIDITY = `It expires in ${CODE_LIFETIME_MINUTES} minutes.`;
 const FOOTER =
   'Didn’t ask for a code? You can ignore this e-mail. Nobody can sign in without the code, so keep it to yourself.';
 

@@ -6,7 +6,7 @@ import {sendUserRequest} from './serverRequest';
 type EntitlementThunk = AppThunk<Promise<AccountResult<ServerEntitlement>>>;
 
 /** Returns true when sending the same receipt again cannot give another result. */
-export function isReceiptSettled(result: AccountResult<unknown>): boolean {
+function isReceiptSettled(result: AccountResult<unknown>): boolean {
   return (
     result.ok ||
     result.reason === 'invalidInput' ||

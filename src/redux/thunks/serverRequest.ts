@@ -1,4 +1,4 @@
-import type {AccountResult} from '../../domain/account';
+import type {AccountFailure, AccountResult} from '../../domain/account';
 import type {Account, Clock} from '../../services/types';
 import {signedOut} from '../slices/account';
 import type {AppThunk} from '../types';
@@ -6,10 +6,10 @@ import type {AppThunk} from '../types';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Resolves with `unreachable` after `REQUEST_TIMEOUT_MS`. `request` is not aborted. */
-export function applyDeadline<Value>(
-  request: Promise<AccountResult<Value>>,
+export function applyDeadline<Result>(
+  request: Promise<Result>,
   clock: Clock,
-): Promise<AccountResult<Value>> {
+): Promise<Result | AccountFailure> {
   return new Promise((resolve, reject) => {
     const cancelTimer = clock.setTimer(
       () => resolve({ok: false, reason: 'unreachable'}),

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  content: {gap: spacing.xl},
+  section: {gap: spacing.xs, paddingHorizontal: spacing.xxs},
+});
