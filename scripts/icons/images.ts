@@ -6,7 +6,7 @@ export interface Artwork {
   isOpaque?: boolean;
 }
 
-export interface OutputImage {
+interface OutputImage {
   path: string;
   widthPixels: number;
   artwork: Artwork;
