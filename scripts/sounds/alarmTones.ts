@@ -13,8 +13,8 @@ import {
 
 /** iOS plays its default sound in place of one that lasts 30 seconds or more. */
 const TONE_SECONDS = 24;
-const RISE_DECIBELS = 9;
-const RISE_SECONDS = 12;
+const RISE_DECIBELS = 7;
+const RISE_SECONDS = 9;
 const RELEASE_SECONDS = 1;
 const MAX_PARTIAL_HERTZ = 2500;
 
@@ -91,8 +91,8 @@ export function createChimes(random: Random): Signal[] {
     {
       partials: [
         [1, 1],
-        [1.003, 0.3],
-        [2.76, 0.4],
+        [1.003, 0.15],
+        [2.76, 0.3],
       ],
       attackSeconds: 0.004,
       decaySeconds: 1.1,
@@ -117,9 +117,9 @@ export function createHarp(random: Random): Signal[] {
     {
       partials: [
         [1, 1],
-        [2, 0.5],
-        [3, 0.25],
-        [4, 0.12],
+        [2, 0.4],
+        [3, 0.18],
+        [4, 0.08],
       ],
       attackSeconds: 0.008,
       decaySeconds: 0.6,

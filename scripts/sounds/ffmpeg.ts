@@ -70,6 +70,6 @@ export function measureLoudness(path: string): Loudness {
 export function drawSpectrogram(path: string, imagePath: string): void {
   runFfmpeg([
     ...['-i', path, '-lavfi'],
-    ...['showspectrumpic=s=1200x400:fscale=log:start=60:drange=90', imagePath],
+    ...['showspectrumpic=s=1200x400:fscale=log:drange=80', imagePath],
   ]);
 }

@@ -28,8 +28,8 @@ const PAD_CHORDS = [
 ];
 
 /** The inhale arpeggio rises and the exhale arpeggio falls, so the two differ without a voice. */
-const INHALE_NOTES = [62, 66, 69];
-const EXHALE_NOTES = [64, 62, 57];
+const INHALE_NOTES = [69, 73, 76];
+const EXHALE_NOTES = [71, 69, 64];
 
 /** Two detuned oscillators, which beat slowly, and two faint harmonics. */
 function createTone(
@@ -68,10 +68,13 @@ export function createPad(random: Random): Signal[] {
             getDrift(seconds) *
             ease(Math.min(seconds, toneSeconds - seconds) / overlapSeconds),
         );
-        mixInto(channel, tone, startSeconds, midiNote > 68 ? 0.4 : 1);
+        // A phone speaker loses the bass, and high notes would compete with the voice.
+        const isOuterNote = midiNote < 56 || midiNote > 68;
+        mixInto(channel, tone, startSeconds, isOuterNote ? 0.5 : 1);
       }
     });
-    return applyEnvelope(channel, seconds => getLullGain(seconds, 6));
+    // A sustained tone would click at the seam, so the progression ends in a rest.
+    return applyEnvelope(channel, seconds => getLullGain(seconds, 40));
   });
 }
 
@@ -108,7 +111,7 @@ export function createBreathingTones(random: Random): Signal[] {
       applyBandPass(createPinkNoise(LOOP_SECONDS, random), 300, 1800),
       seconds => interpolate(0.02, 0.16, getLungFraction(seconds)),
     );
-    mixInto(channel, createTone(50, LOOP_SECONDS, random), 0, 0.12);
+    mixInto(channel, createTone(57, LOOP_SECONDS, random), 0, 0.12);
 
     const inhale = createArpeggio(
       INHALE_NOTES,

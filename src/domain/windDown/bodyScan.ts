@@ -5,7 +5,7 @@ const ROWS = [
   ['intro', null, 14],
   ['weight', 'wholeBody', 20],
   ['breath', 'chest', 22],
-  ['method', null, 18],
+  ['method', 'wholeBody', 18],
   ['toes', 'feet', 22],
   ['soles', 'feet', 22],
   ['calves', 'calves', 24],

@@ -1,4 +1,9 @@
-import type {Settings, SleepSound, WindDownType} from '../types';
+import {
+  SLEEP_SOUNDS,
+  type Settings,
+  type SleepSound,
+  type WindDownType,
+} from '../types';
 import {createBodyScanScript, type BodyScanCueKey} from './bodyScan';
 import {createBreathingScript, type BreathingCueKey} from './breathing';
 import {createMuscleRelaxScript, type MuscleRelaxCueKey} from './muscleRelax';
@@ -52,6 +57,11 @@ export function createWindDownScript(
 
 export function createTestRunScript(): WindDownScript {
   return createBreathingScript(TEST_RUN_SECONDS);
+}
+
+/** Returns undefined for a guided script. */
+export function getSleepSound(script: WindDownScript): SleepSound | undefined {
+  return SLEEP_SOUNDS.find(sound => sound === script.trackId);
 }
 
 export function getWindDownMinutes(

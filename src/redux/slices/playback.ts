@@ -8,6 +8,10 @@ export type SuspendedStatus = 'paused' | 'interrupted' | 'failed';
 export type PlaybackStatus =
   'starting' | 'playing' | SuspendedStatus | 'finished';
 
+export function isSuspended(status: PlaybackStatus): status is SuspendedStatus {
+  return status === 'paused' || status === 'interrupted' || status === 'failed';
+}
+
 export interface PlaybackSession {
   /** Null during a test run. */
   nightId: string | null;

@@ -4,9 +4,18 @@ import {
   createWindDownScript,
 } from '../../domain/windDown/catalog';
 import type {Unsubscribe} from '../../services/types';
-import {sessionCreated, sessionDismissed} from '../slices/playback';
+import {
+  isSuspended,
+  sessionCreated,
+  sessionDismissed,
+} from '../slices/playback';
 import type {AppThunk, RootState} from '../types';
-import {playFromStart, stopAudio} from './playbackControls';
+import {
+  finishWindDown,
+  playFromStart,
+  stopAudio,
+  suspendWindDown,
+} from './playbackControls';
 import {prepareVoice} from './playbackCues';
 import {handlePlaybackEvent} from './playbackEvents';
 
@@ -59,6 +68,20 @@ export function dismissWindDown(): AppThunk<void> {
     }
     if (getState().playback.session) {
       dispatch(sessionDismissed());
+    }
+  };
+}
+
+/** Each press of the back button goes one step: pause, then end, then leave. */
+export function stepBackFromWindDown(): AppThunk<void> {
+  return (dispatch, getState) => {
+    const status = getState().playback.session?.status;
+    if (!status || status === 'finished') {
+      dispatch(dismissWindDown());
+    } else if (isSuspended(status)) {
+      dispatch(finishWindDown({isCompleted: false}));
+    } else {
+      dispatch(suspendWindDown('paused'));
     }
   };
 }
