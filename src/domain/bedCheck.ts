@@ -78,20 +78,16 @@ export function classifyPosture({
     : 'lying';
 }
 
-export interface Hold {
+interface Hold {
   heldMs: number;
   /** Timestamp of the latest `lying` sample. */
   lastLyingMs: number | null;
 }
 
-export const INITIAL_HOLD: Hold = {heldMs: 0, lastLyingMs: null};
+const INITIAL_HOLD: Hold = {heldMs: 0, lastLyingMs: null};
 
 /** Adds one sample to the hold. Dropped or misread frames of up to a second do not reset it. */
-export function advanceHold(
-  hold: Hold,
-  verdict: PostureVerdict,
-  nowMs: number,
-): Hold {
+function advanceHold(hold: Hold, verdict: PostureVerdict, nowMs: number): Hold {
   const gapMs = nowMs - (hold.lastLyingMs ?? -Infinity);
   const isContinuous = gapMs >= 0 && gapMs <= HOLD_RESET_GAP_MS;
   if (verdict !== 'lying') {
@@ -101,4 +97,54 @@ export function advanceHold(
     heldMs: isContinuous ? hold.heldMs + Math.min(gapMs, HOLD_MAX_STEP_MS) : 0,
     lastLyingMs: nowMs,
   };
+}
+
+/** A hint replaces the previous one only after this long, so a misread frame does not flicker. */
+const HINT_DELAY_MS = 400;
+
+/** Without a face for this long, the room is assumed to be dark. */
+const DARKNESS_DELAY_MS = 2500;
+
+export interface CheckProgress {
+  hold: Hold;
+  /** The latest verdict, and the timestamp since which it has been unchanged. */
+  verdict: PostureVerdict | null;
+  verdictSinceMs: number;
+  /** The verdict to show; null until the camera has produced one. */
+  hint: PostureVerdict | null;
+  /** Stays true once set: the light may be the reason that a face is found. */
+  needsLight: boolean;
+}
+
+export const INITIAL_PROGRESS: CheckProgress = {
+  hold: INITIAL_HOLD,
+  verdict: null,
+  verdictSinceMs: 0,
+  hint: null,
+  needsLight: false,
+};
+
+/** Returns `progress` after one sample; the same object when nothing changed. */
+export function advanceCheck(
+  progress: CheckProgress,
+  verdict: PostureVerdict,
+  nowMs: number,
+): CheckProgress {
+  const hold = advanceHold(progress.hold, verdict, nowMs);
+  const verdictSinceMs =
+    verdict === progress.verdict ? progress.verdictSinceMs : nowMs;
+  const stableMs = nowMs - verdictSinceMs;
+  const stableHint = stableMs >= HINT_DELAY_MS ? verdict : progress.hint;
+  const hint = hold.lastLyingMs === null ? stableHint : 'lying';
+  const needsLight =
+    progress.needsLight ||
+    (verdict === 'noFace' && stableMs >= DARKNESS_DELAY_MS);
+  const isUnchanged =
+    hold === progress.hold &&
+    verdict === progress.verdict &&
+    hint === progress.hint &&
+    needsLight === progress.needsLight;
+  return isUnchanged
+    ? progress
+    : {hold, verdict, verdictSinceMs, hint, needsLight};
 }

@@ -24,3 +24,25 @@ export function getUtcOffsetMinutes(instant: IsoInstant): number {
   // Subtraction, unlike negation, yields 0 rather than -0 in UTC.
   return 0 - new Date(instant).getTimezoneOffset();
 }
+
+/** Rounds up, so a countdown shows 1 minute until the instant has come. */
+export function getMinutesUntil(instant: IsoInstant, now: Date): number {
+  return Math.max(0, Math.ceil(getElapsedMinutes(now.toISOString(), instant)));
+}
+
+export interface DurationPart {
+  unit: 'days' | 'hours' | 'minutes';
+  count: number;
+}
+
+/** Returns the largest unit of `totalMinutes` and the unit below it. */
+export function splitMinutes(totalMinutes: number): DurationPart[] {
+  const totalHours = Math.floor(totalMinutes / 60);
+  const days: DurationPart = {unit: 'days', count: Math.floor(totalHours / 24)};
+  const hours: DurationPart = {unit: 'hours', count: totalHours % 24};
+  const minutes: DurationPart = {unit: 'minutes', count: totalMinutes % 60};
+  if (days.count > 0) {
+    return [days, hours];
+  }
+  return hours.count > 0 ? [hours, minutes] : [minutes];
+}

@@ -70,3 +70,8 @@ export function getNightInstant(
 export function getNextNightStart(now: Date): IsoInstant {
   return getNightInstant(addDays(getNightDate(now), 1), NIGHT_END_TIME);
 }
+
+/** Adds `minutes` to wall time `time`, wrapping at midnight. */
+export function addWallMinutes(time: string, minutes: number): string {
+  return moment.utc(time, 'HH:mm').add(minutes, 'minutes').format('HH:mm');
+}

@@ -5,6 +5,9 @@ import type {IsoInstant, Night} from './types';
 /** iOS holds 64 pending notifications and evicts the rest. */
 const MAX_NOTIFICATION_COUNT = 60;
 
+/** 0 disables the notice. */
+export const ADVANCE_NOTICE_MINUTE_OPTIONS = [0, 15, 30, 60];
+
 export interface PlannedNotification {
   /** `lastRing` is the final ring of the plan; it asks the user to open the app. */
   kind: 'ring' | 'lastRing' | 'notice' | 'testRing';

@@ -1,6 +1,7 @@
 import {FREE_WIND_DOWN} from './entitlement';
 import {type Bedtime, hasConflict, iterateBedtimes} from './schedule';
-import type {Schedule} from './types';
+import type {Night, Schedule} from './types';
+import {type PlanningInput, planUpcomingNights} from './upcomingNights';
 
 export const MAX_SCHEDULE_COUNT = 7;
 export const SNOOZE_MINUTES = {min: 1, max: 10, step: 1};
@@ -92,4 +93,39 @@ export function findScheduleConflict(
     }
   }
   return null;
+}
+
+/** Returns `draft` as an active schedule, to preview when it would ring. */
+export function toPreviewSchedule(
+  draft: ScheduleDraft,
+  id = 'draft',
+): Schedule {
+  return {...draft, id, active: true, createdAt: ''};
+}
+
+/** Returns the next night on which `schedule` would ring if it were saved. */
+export function previewNextNight(
+  schedule: Schedule,
+  input: PlanningInput,
+  now: Date,
+): Night | undefined {
+  const saved = input.schedules.find(({id}) => id === schedule.id);
+  // Saving another time clears the schedule's moves.
+  const overrides =
+    saved?.time === schedule.time
+      ? input.overrides
+      : input.overrides.map(override => ({...override, shiftMinutes: 0}));
+  const otherSchedules = input.schedules.filter(other => other !== saved);
+  const upcoming = planUpcomingNights(
+    {
+      ...input,
+      overrides,
+      schedules: [...otherSchedules, schedule],
+      freeScheduleId: schedule.id,
+    },
+    now,
+  );
+  return upcoming.find(
+    night => night.scheduleId === schedule.id && night.state === 'pending',
+  );
 }

@@ -11,6 +11,9 @@ export const colors = {
   /** Shown behind every screen, including during navigation transitions. */
   background: '#141A36',
   black: '#000000',
+  /** Bed Check: the background, and the light that lets the camera see a face. */
+  darkRoom: '#120E1A',
+  warmLight: '#F2B27A',
   moon: '#FFE9C4',
   teal: '#7FD6D0',
   /** Marks and bars of late nights. */

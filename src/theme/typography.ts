@@ -51,6 +51,8 @@ export const typography = {
   heading: defineVariant(fonts.medium, 21, 27, 1.6, {letterSpacing: -0.2}),
   lead: defineVariant(fonts.regular, 19, 26, 1.8),
   header: defineVariant(fonts.semiBold, 17, 22, 1.4),
+  /** The line above the numerals inside the ring. */
+  ringCaption: defineVariant(fonts.regular, 16, 22, 1.3),
   /** Buttons and card titles. */
   label: defineVariant(fonts.semiBold, 17, 22, 2),
   body: defineVariant(fonts.regular, 16, 22, 2),

@@ -82,7 +82,7 @@ const advanceWindDown = (): AppThunk => (dispatch, getState) => {
     session.status !== 'finished' &&
     !state.nights.inProgress.some(night => night.id === session.nightId);
   if (hasTimedOut || selectRingingNight(state)) {
-    void dispatch(dismissWindDown());
+    dispatch(dismissWindDown());
   }
 };
 

@@ -1,5 +1,6 @@
-import {isLockableSelection} from '../../domain/lockPlan';
+import {isLockableSelection, MAX_LOCKED_APP_COUNT} from '../../domain/lockPlan';
 import type {RootState} from '../types';
+import {selectIsPremium} from './entitlement';
 
 /** False on a platform without app locking, where no screen offers it. */
 export function selectIsLockSupported(state: RootState): boolean {
@@ -13,4 +14,21 @@ export function selectCanLock(state: RootState): boolean {
     state.device.permissions.screenTime !== 'denied' &&
     isLockableSelection(state.lockSelection)
   );
+}
+
+/** Why a user who could lock apps gets no lock. */
+export function selectLockProblem(
+  state: RootState,
+): 'noAccess' | 'tooManyApps' | null {
+  if (!selectIsPremium(state) || !selectIsLockSupported(state)) {
+    return null;
+  }
+  const {lockSelection} = state;
+  const status = state.device.permissions.screenTime;
+  if (status === 'denied' || (status === 'undetermined' && !lockSelection)) {
+    return 'noAccess';
+  }
+  return lockSelection && lockSelection.appCount > MAX_LOCKED_APP_COUNT
+    ? 'tooManyApps'
+    : null;
 }

@@ -42,3 +42,12 @@ export function selectLockedUntil(state: RootState): IsoInstant | null {
     ? window.endAt
     : null;
 }
+
+/** The end of the running lock, or of the lock that starts with the coming bedtime. */
+export function selectNextLockEnd(state: RootState): IsoInstant | null {
+  const [window] = selectLockPlan(state).windows;
+  const nextBedtime = state.nights.upcoming[0]?.scheduledAt;
+  return window && (!nextBedtime || window.startAt <= nextBedtime)
+    ? window.endAt
+    : null;
+}

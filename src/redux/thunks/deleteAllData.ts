@@ -6,12 +6,10 @@ import {dismissWindDown} from './playback';
 /** Resolves with false when the system refused part of the deletion. */
 export const deleteAllData =
   (): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, {persistence, reconciler, crashReporter}) => {
+  async (dispatch, _getState, {persistence, reconciler, crashReporter}) => {
     try {
-      await dispatch(dismissWindDown());
-      if (getState().account.user) {
-        await dispatch(signOut());
-      }
+      dispatch(dismissWindDown());
+      await dispatch(signOut());
       dispatch(allDataDeleted());
       await persistence.flush();
       await Promise.all([

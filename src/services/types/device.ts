@@ -1,3 +1,4 @@
+import type {View} from 'react-native';
 import type {
   LocaleSettings,
   PermissionKind,
@@ -50,6 +51,8 @@ export interface Display {
 export interface ScreenReader {
   isEnabled(): Promise<boolean>;
   announce(message: string): void;
+  /** Moves the screen reader's cursor to `view`. */
+  focus(view: View): void;
 }
 
 export type HapticPattern =

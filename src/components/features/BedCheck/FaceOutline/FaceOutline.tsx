@@ -1,0 +1,109 @@
+import {type ReactElement, type ReactNode, useId} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
+import {colors} from '../../../../theme/colors';
+import {styles} from './styles';
+
+/** The height that the header and the instructions need; the outline takes the rest. */
+const RESERVED_HEIGHT = 370;
+const MAX_HEIGHT = 470;
+const OVAL_HEIGHT_RATIO = 0.76;
+const OVAL_ASPECT_RATIO = 0.76;
+const LIGHT_RAMP_MS = 2500;
+
+interface FaceOutlineProps {
+  /** The hold, from 0 to 1. */
+  progress: number;
+  /** Ramps the area around the outline up to a warm light. */
+  isLit: boolean;
+  /** The camera, which shows through the outline. */
+  children: ReactNode;
+}
+
+export function FaceOutline({
+  progress,
+  isLit,
+  children,
+}: FaceOutlineProps): ReactElement {
+  const gradientId = useId();
+  const {width, height: windowHeight} = useWindowDimensions();
+  const height = Math.min(MAX_HEIGHT, windowHeight - RESERVED_HEIGHT);
+  const radiusY = (height * OVAL_HEIGHT_RATIO) / 2;
+  const radiusX = radiusY * OVAL_ASPECT_RATIO;
+
+  /** Returns the path of the oval, clockwise from the top through `fraction` of a turn. */
+  function getOvalPath(fraction: number): string {
+    const [start, middle, end] = [0, fraction / 2, fraction].map(turns => {
+      const x = width / 2 + radiusX * Math.sin(2 * Math.PI * turns);
+      const y = height / 2 - radiusY * Math.cos(2 * Math.PI * turns);
+      return `${x.toFixed(2)} ${y.toFixed(2)}`;
+    });
+    const arc = `A${radiusX} ${radiusY} 0 0 1`;
+    return `M${start}${arc} ${middle}${arc} ${end}`;
+  }
+  const surroundPath = `M0 0H${width}V${height}H0Z${getOvalPath(1)}Z`;
+
+  // A sudden bright screen would dazzle, so the ramp also runs with Reduce Motion.
+  const lightStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isLit ? 1 : 0, {
+      duration: LIGHT_RAMP_MS,
+      reduceMotion: ReduceMotion.Never,
+    }),
+  }));
+
+  return (
+    <View aria-hidden style={[styles.stage, {width, height}]}>
+      <View style={[styles.camera, {width: 2 * radiusX, height: 2 * radiusY}]}>
+        {children}
+      </View>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Path d={surroundPath} fill={colors.darkRoom} fillRule="evenodd" />
+      </Svg>
+      <Animated.View style={[StyleSheet.absoluteFill, lightStyle]}>
+        <Svg width={width} height={height}>
+          <Defs>
+            <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+              <Stop offset={0} stopColor={colors.warmLight} stopOpacity={0} />
+              <Stop offset={0.3} stopColor={colors.warmLight} />
+              <Stop offset={0.7} stopColor={colors.warmLight} />
+              <Stop offset={1} stopColor={colors.warmLight} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
+          <Path
+            d={surroundPath}
+            fill={`url(#${gradientId})`}
+            fillRule="evenodd"
+          />
+        </Svg>
+      </Animated.View>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Path
+          d={getOvalPath(1)}
+          fill="none"
+          stroke={colors.darkRoom}
+          strokeWidth={14}
+        />
+        <Path
+          d={getOvalPath(1)}
+          fill="none"
+          stroke={colors.outline}
+          strokeWidth={3}
+        />
+        {progress > 0 && (
+          <Path
+            d={getOvalPath(Math.min(1, progress))}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={6}
+            strokeLinecap="round"
+          />
+        )}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  day: {flex: 1, alignItems: 'center', gap: spacing.xxs},
+});

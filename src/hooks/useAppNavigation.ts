@@ -1,0 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
+import type {StackNavigationProp} from '@react-navigation/stack';
+import type {RootStackParamList} from '../navigation/routes';
+
+export function useAppNavigation(): StackNavigationProp<RootStackParamList> {
+  return useNavigation();
+}

@@ -1,0 +1,11 @@
+import {useEffect, useState} from 'react';
+import {useServices} from './useServices';
+
+export function useIsScreenReaderEnabled(): boolean {
+  const {screenReader} = useServices();
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void screenReader.isEnabled().then(setIsEnabled);
+  }, [screenReader]);
+  return isEnabled;
+}

@@ -1,0 +1,38 @@
+import {useEffect} from 'react';
+import {SECOND_MS} from '../../domain/instant';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useIsActive} from '../../hooks/useIsActive';
+import {useServices} from '../../hooks/useServices';
+import {selectLatestRing} from '../../redux/selectors/alarm';
+import {playAlarmTone, stopAlarmTone} from '../../redux/thunks/playback';
+
+/** The longest time for which a notification plays its own tone. */
+const NOTIFICATION_TONE_MS = 55 * SECOND_MS;
+
+/** Loops the tone while the screen is open, except while the latest notification is sounding. */
+export function useAlarmTone(): void {
+  const dispatch = useAppDispatch();
+  const {clock} = useServices();
+  const isActive = useIsActive();
+  const ringAt = useAppSelector(selectLatestRing);
+  const pressedAt = useAppSelector(state => state.alarm.pressedAt);
+  const {alarmSound, quietMode} = useAppSelector(state => state.settings);
+
+  useEffect(() => {
+    if (!isActive || quietMode || ringAt === null) {
+      return;
+    }
+    const wasPressed = pressedAt !== null && pressedAt >= ringAt;
+    const delayMs = wasPressed
+      ? 0
+      : Date.parse(ringAt) + NOTIFICATION_TONE_MS - clock.now().getTime();
+    const cancelTimer = clock.setTimer(
+      () => dispatch(playAlarmTone({sound: alarmSound, isLooping: true})),
+      Math.max(0, delayMs),
+    );
+    return () => {
+      cancelTimer();
+      dispatch(stopAlarmTone());
+    };
+  }, [alarmSound, clock, dispatch, isActive, pressedAt, quietMode, ringAt]);
+}

@@ -1,0 +1,115 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {FaceOutline} from '../../components/features/BedCheck/FaceOutline/FaceOutline';
+import {PostureChips} from '../../components/features/BedCheck/PostureChips/PostureChips';
+import {Header} from '../../components/layout/Header/Header';
+import {Screen} from '../../components/layout/Screen/Screen';
+import {AppText} from '../../components/ui/AppText/AppText';
+import {Button} from '../../components/ui/Button/Button';
+import {Icon} from '../../components/ui/Icon/Icon';
+import {CHECK_TIMEOUT_MS, HOLD_DURATION_MS} from '../../domain/bedCheck';
+import {SECOND_MS} from '../../domain/instant';
+import {useIsActive} from '../../hooks/useIsActive';
+import {useIsScreenReaderEnabled} from '../../hooks/useIsScreenReaderEnabled';
+import {useServices} from '../../hooks/useServices';
+import {useTimeout} from '../../hooks/useTimeout';
+import {sizes} from '../../theme/metrics';
+import {styles} from './styles';
+import {usePostureCheck} from './usePostureCheck';
+
+interface CameraCheckProps {
+  /** False while the permission is being read. */
+  hasPermission: boolean;
+  onPass: (method: 'camera' | 'manual') => void;
+  onUnavailable: () => void;
+  onRetry: () => void;
+  onBack: () => void;
+}
+
+export function CameraCheck({
+  hasPermission,
+  onPass,
+  onUnavailable,
+  onRetry,
+  onBack,
+}: CameraCheckProps): ReactElement {
+  const {t} = useTranslation();
+  const {FaceCamera, screenReader} = useServices();
+  const isActive = useIsActive();
+  const hasTimedOut = useTimeout(CHECK_TIMEOUT_MS);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const {progress, addSample} = usePostureCheck(isActive, onUnavailable);
+  const remainingMs = HOLD_DURATION_MS - progress.hold.heldMs;
+  const hasPassed = remainingMs <= 0;
+  const hint = t(`bedCheck.hint.${progress.hint ?? 'starting'}`);
+
+  useEffect(() => {
+    if (hasPassed) {
+      onPass('camera');
+    }
+  }, [hasPassed, onPass]);
+
+  useEffect(() => screenReader.announce(hint), [hint, screenReader]);
+
+  const footer = (hasTimedOut || isScreenReaderEnabled) && (
+    <View style={styles.actions}>
+      {hasTimedOut && (
+        <Button
+          variant="secondary"
+          label={t('common.tryAgain')}
+          onPress={onRetry}
+          style={styles.action}
+        />
+      )}
+      <Button
+        variant="accent"
+        label={t('bedCheck.confirm')}
+        onPress={() => onPass('manual')}
+        style={styles.action}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      background={<View style={styles.background} />}
+      header={<Header title={t('bedCheck.title')} onBack={onBack} />}
+      contentStyle={styles.cameraContent}
+      footer={footer}>
+      <FaceOutline
+        progress={progress.hold.heldMs / HOLD_DURATION_MS}
+        isLit={progress.needsLight}>
+        {hasPermission && (
+          <FaceCamera
+            isActive={isActive && !hasPassed}
+            onSample={addSample}
+            onUnavailable={onUnavailable}
+          />
+        )}
+      </FaceOutline>
+      <View style={styles.instructions}>
+        <PostureChips verdict={progress.hint} />
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          style={styles.prompt}>
+          {t('bedCheck.prompt')}
+        </AppText>
+        <AppText tone="accent" align="center">
+          {progress.hint === 'lying' && !hasPassed
+            ? `${hint} ${Math.ceil(remainingMs / SECOND_MS)}`
+            : hint}
+        </AppText>
+      </View>
+      <View style={styles.privacy}>
+        <Icon icon={ShieldCheck} size={sizes.iconSmall} tone="secondary" />
+        <AppText variant="caption" tone="secondary" style={styles.privacyText}>
+          {t('bedCheck.privacy')}
+        </AppText>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import {colors} from '../../theme/colors';
+import {spacing} from '../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  background: {...StyleSheet.absoluteFill, backgroundColor: colors.darkRoom},
+  manualContent: {paddingBottom: '20%'},
+  cameraContent: {justifyContent: 'space-between', gap: spacing.xs},
+  instructions: {alignItems: 'center', gap: spacing.sm},
+  prompt: {maxWidth: 240},
+  privacy: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  privacyText: {flexShrink: 1},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  action: {flexGrow: 1},
+});

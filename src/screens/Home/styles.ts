@@ -1,0 +1,11 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  content: {gap: spacing.xs, paddingTop: 0, paddingBottom: spacing.xxs},
+  hero: {flexGrow: 1, alignItems: 'center', gap: spacing.xxs},
+  emptyHero: {alignItems: 'stretch', paddingBottom: '45%'},
+  lockStatus: {alignItems: 'center'},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  action: {flexGrow: 1},
+});

@@ -1,0 +1,14 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  sky: {
+    flexGrow: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xl,
+  },
+  lake: {flexGrow: 2, justifyContent: 'flex-end', gap: spacing.xs},
+  disclaimer: {marginVertical: spacing.sm},
+  bedtimeMessage: {marginBottom: spacing.md},
+});
