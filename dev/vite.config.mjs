@@ -53,6 +53,10 @@ export default defineConfig({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: {input: pages.map(page => join(root, page))},
+    rolldownOptions: {
+      input: pages.map(page => join(root, page)),
+      // The libraries' "use client" directives have no meaning without a server renderer.
+      checks: {moduleLevelDirective: false},
+    },
   },
 });
