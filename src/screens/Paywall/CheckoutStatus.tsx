@@ -34,7 +34,7 @@ export function CheckoutStatus({
 
   return (
     <Screen
-      background={<Scene horizon={0.84} darkness={0.5} />}
+      background={<Scene horizon={0.84} darkness={1} />}
       header={<Header onClose={onClose} />}
       contentStyle={styles.status}
       footer={

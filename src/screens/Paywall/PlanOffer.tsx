@@ -68,7 +68,7 @@ export function PlanOffer({
       <PlanPicker
         plans={plans}
         selectedPlanId={id}
-        disabled={waitingAction !== null}
+        busy={waitingAction !== null}
         onSelect={onSelect}
       />
       <Button

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CodeField} from '../../components/features/SignIn/CodeField/CodeField';
 import {SignInLayout} from '../../components/features/SignIn/SignInLayout/SignInLayout';
+import {AppText} from '../../components/ui/AppText/AppText';
 import {Button} from '../../components/ui/Button/Button';
 import {FieldError} from '../../components/ui/FieldError/FieldError';
 import type {AccountFailure} from '../../domain/account';
@@ -45,6 +46,7 @@ export function CodeStep({
   }, setFailure);
 
   const cooldownSeconds = Math.ceil((resendAtMs - now.getTime()) / SECOND_MS);
+  const isCoolingDown = cooldownSeconds > 0;
   const needsNewCode =
     failure?.reason === 'expiredCode' || failure?.reason === 'tooManyAttempts';
 
@@ -79,12 +81,8 @@ export function CodeStep({
     <Button
       variant={needsNewCode ? 'primary' : 'text'}
       size={needsNewCode ? 'regular' : 'small'}
-      label={
-        cooldownSeconds > 0
-          ? t('signIn.code.resendIn', {seconds: cooldownSeconds})
-          : t('signIn.code.resend')
-      }
-      disabled={cooldownSeconds > 0 || isVerifying}
+      label={t('signIn.code.resend')}
+      disabled={isCoolingDown || isVerifying}
       loading={isSending}
       onPress={() => void sendCode(email)}
     />
@@ -112,7 +110,12 @@ export function CodeStep({
       />
       <FieldError message={failure && describeFailure(failure, t)} />
       <View style={styles.links}>
-        {!needsNewCode && resendButton}
+        {isCoolingDown && (
+          <AppText tone="secondary" align="center" style={styles.countdown}>
+            {t('signIn.code.resendIn', {seconds: cooldownSeconds})}
+          </AppText>
+        )}
+        {!isCoolingDown && !needsNewCode && resendButton}
         <Button
           variant="text"
           size="small"

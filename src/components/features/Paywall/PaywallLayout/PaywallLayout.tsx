@@ -13,8 +13,20 @@ const MIN_HEIGHT_FOR_TALL_HERO = 800;
 // Points from the top inset; `titleOffset` is from the header. Content that may scroll gets
 // the short hero, whose moon is inside the header, so that no text passes over it.
 const HEROES = {
-  tall: {moonSize: 60, moonTop: 70, horizon: 196, titleOffset: 172},
-  short: {moonSize: 32, moonTop: 8, horizon: 84, titleOffset: 28},
+  tall: {
+    moonSize: 60,
+    moonTop: 70,
+    horizon: 196,
+    titleOffset: 176,
+    darkness: 0,
+  },
+  short: {
+    moonSize: 32,
+    moonTop: 8,
+    horizon: 84,
+    titleOffset: 40,
+    darkness: 0.5,
+  },
 };
 
 interface PaywallLayoutProps {
@@ -42,7 +54,10 @@ export function PaywallLayout({
     <Screen
       background={
         <>
-          <Scene horizon={(insets.top + hero.horizon) / height} />
+          <Scene
+            horizon={(insets.top + hero.horizon) / height}
+            darkness={hero.darkness}
+          />
           <View style={[styles.moon, {top: insets.top + hero.moonTop}]}>
             <Moon size={hero.moonSize} />
           </View>
@@ -50,7 +65,11 @@ export function PaywallLayout({
       }
       header={<Header onClose={onClose} right={headerAction} />}
       contentStyle={{paddingTop: hero.titleOffset}}>
-      <AppText role="heading" variant="title" align="center">
+      <AppText
+        role="heading"
+        variant="title"
+        align="center"
+        style={isTall && styles.tallTitle}>
         {title}
       </AppText>
       {benefits}

@@ -8,14 +8,15 @@ import {styles} from './styles';
 interface PlanCardProps {
   plan: Plan;
   selected: boolean;
-  disabled: boolean;
+  /** Ignores presses. */
+  busy: boolean;
   onPress: () => void;
 }
 
 export function PlanCard({
   plan: {id, price, trialDays},
   selected,
-  disabled,
+  busy,
   onPress,
 }: PlanCardProps): ReactElement {
   const {t} = useTranslation();
@@ -32,7 +33,8 @@ export function PlanCard({
         ', ',
       )}
       aria-checked={selected}
-      disabled={disabled}
+      aria-busy={busy}
+      disabled={busy}
       onPress={onPress}
       style={[styles.card, selected && styles.selected]}>
       <AppText variant="subtitle" tone={tone} align="center">

@@ -9,14 +9,14 @@ import {styles} from './styles';
 interface PlanPickerProps {
   plans: Plan[];
   selectedPlanId: PlanId;
-  disabled: boolean;
+  busy: boolean;
   onSelect: (planId: PlanId) => void;
 }
 
 export function PlanPicker({
   plans,
   selectedPlanId,
-  disabled,
+  busy,
   onSelect,
 }: PlanPickerProps): ReactElement {
   const {t} = useTranslation();
@@ -30,7 +30,7 @@ export function PlanPicker({
           key={plan.id}
           plan={plan}
           selected={plan.id === selectedPlanId}
-          disabled={disabled}
+          busy={busy}
           onPress={() => onSelect(plan.id)}
         />
       ))}

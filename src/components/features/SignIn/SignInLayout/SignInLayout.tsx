@@ -4,7 +4,6 @@ import {Header} from '../../../layout/Header/Header';
 import {Screen} from '../../../layout/Screen/Screen';
 import {AppText} from '../../../ui/AppText/AppText';
 import {Moon} from '../../../ui/Moon/Moon';
-import {Scene} from '../../../ui/Scene/Scene';
 import {MOON_SIZE, styles} from './styles';
 
 /** Below this height the moon would push the field under the keyboard. */
@@ -27,10 +26,7 @@ export function SignInLayout({
 }: SignInLayoutProps): ReactElement {
   const {height, fontScale} = useWindowDimensions();
   return (
-    <Screen
-      background={<Scene horizon={0.84} darkness={0.5} />}
-      header={<Header onBack={onBack} />}
-      footer={action}>
+    <Screen header={<Header onBack={onBack} />} footer={action}>
       {height / fontScale >= MIN_HEIGHT_FOR_MOON && (
         <View style={styles.moon}>
           <Moon size={MOON_SIZE} />

@@ -5,6 +5,10 @@ export const MOON_SIZE = 44;
 
 export const styles = StyleSheet.create({
   // The margin keeps the moon's glow inside the scroll view, which clips.
-  moon: {alignItems: 'center', marginTop: spacing.xxl},
+  moon: {
+    alignItems: 'center',
+    marginTop: spacing.xxl,
+    marginBottom: spacing.xxs,
+  },
   introduction: {gap: spacing.xs},
 });
