@@ -1,10 +1,12 @@
 import type {Browser, Locator, Page} from 'playwright-core';
+import type {BillingMode} from '../../test/fakes/createFakeBilling';
 import type {Posture} from '../../test/fakes/createFakeCamera';
 import {
   formatOptions,
   type PreviewOptions,
   SCREEN_SIZES,
 } from '../preview/options';
+import type {SystemScreen} from '../preview/phone/createSystemShell';
 
 const ACTION_TIMEOUT_MS = 20_000;
 
@@ -28,6 +30,9 @@ export interface PhoneDriver {
   advanceSeconds(seconds: number): Promise<void>;
   advanceToAlarm(): Promise<void>;
   setPosture(posture: Posture): Promise<void>;
+  setStoreMode(mode: BillingMode): Promise<void>;
+  /** Leaves the app for a screen of the operating system. */
+  showSystemScreen(screen: SystemScreen): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -85,6 +90,13 @@ export async function openPhone(
       page.evaluate(value => {
         window.simulator.phone.camera.posture = value;
       }, posture),
+    setStoreMode: mode =>
+      page.evaluate(
+        value => window.simulator.connectivity.setStoreMode(value),
+        mode,
+      ),
+    showSystemScreen: screen =>
+      page.evaluate(value => window.simulator.shell.showScreen(value), screen),
     close: () => page.close(),
   };
 }

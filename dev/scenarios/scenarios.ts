@@ -175,6 +175,13 @@ export const SCENARIOS = {
     },
     buildState: buildPremiumState,
   },
+  'storage-slow': {
+    label: 'Storage is slow',
+    buildState: buildFreeState,
+    preparePhone({storage}) {
+      storage.latencyMs = 4000;
+    },
+  },
   'storage-unreadable': {
     label: 'Storage cannot be read',
     buildState: buildFreeState,
