@@ -29,3 +29,15 @@ export async function launchPhone(options: Partial<PreviewOptions> = {}) {
 export async function expectVisible(locator: Locator) {
   await expect(locator.waitFor()).resolves.toBeUndefined();
 }
+
+/** Opens the page with the framed phone and the panel, under the same rules as `launchPhone`. */
+export async function launchPreviewPage(scenario: PreviewOptions['scenario']) {
+  const {page} = await launchPhone({scenario});
+  await page.setViewportSize({width: 1440, height: 920});
+  await page.goto(page.url().replace('phone.html', ''));
+  return {
+    page,
+    panel: page.getByRole('complementary', {name: 'Controls'}),
+    screen: page.getByTitle('Phone').contentFrame(),
+  };
+}
