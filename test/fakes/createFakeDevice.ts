@@ -1,3 +1,4 @@
+import type {View} from 'react-native';
 import type {LocaleSettings, PhonePlatform} from '../../src/domain/types';
 import type {
   CrashReporter,
@@ -57,12 +58,15 @@ export function createFakeDisplay(platform: PhonePlatform): FakeDisplay {
 export interface FakeScreenReader extends ScreenReader {
   /** The messages that were spoken, oldest first. A disabled reader speaks none. */
   readonly announcements: string[];
+  /** The view that the app last moved the cursor to. */
+  getFocusedView(): View | null;
   isEnabledSync(): boolean;
   setEnabled(isEnabled: boolean): void;
 }
 
 export function createFakeScreenReader(): FakeScreenReader {
   let isEnabled = false;
+  let focusedView: View | null = null;
   const announcements: string[] = [];
   return {
     announcements,
@@ -73,6 +77,10 @@ export function createFakeScreenReader(): FakeScreenReader {
         announcements.push(message);
       }
     },
+    focus(view) {
+      focusedView = view;
+    },
+    getFocusedView: () => focusedView,
     setEnabled(value) {
       isEnabled = value;
     },

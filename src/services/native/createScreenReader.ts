@@ -5,5 +5,6 @@ export function createScreenReader(): ScreenReader {
   return {
     isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     announce: message => AccessibilityInfo.announceForAccessibility(message),
+    focus: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   };
 }
