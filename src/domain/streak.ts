@@ -1,7 +1,7 @@
 import {getNightOutcome} from './night';
 import {MILESTONE_KINDS, type MilestoneKind, type Night} from './types';
 
-export interface ProgressSummary {
+interface ProgressSummary {
   currentStreak: number;
   bestStreak: number;
   /** Nights in state `done`, on time or late. */

@@ -28,17 +28,19 @@ export function Header({
   return (
     <View style={styles.header}>
       <View style={[styles.side, styles.left]}>
-        {onBack && (
-          <IconButton
-            icon={ChevronLeft}
-            label={t('ui.back')}
-            onPress={onBack}
-          />
-        )}
-        {onClose && (
-          <IconButton icon={X} label={t('ui.close')} onPress={onClose} />
-        )}
-        {left}
+        <View style={styles.slot}>
+          {onBack && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t('ui.back')}
+              onPress={onBack}
+            />
+          )}
+          {onClose && (
+            <IconButton icon={X} label={t('ui.close')} onPress={onClose} />
+          )}
+          {left}
+        </View>
       </View>
       {title ? (
         <AppText
@@ -49,7 +51,9 @@ export function Header({
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, styles.right]}>
+        <View style={styles.slot}>{right}</View>
+      </View>
     </View>
   );
 }

@@ -10,8 +10,10 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
   },
-  side: {
-    flexGrow: 1,
+  // The sides share the free width, so the title is centred between slots of equal width.
+  side: {flexGrow: 1, flexDirection: 'row'},
+  slot: {
+    flexShrink: 1,
     minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,7 @@ const CRESCENT_PATH = 'M47.5 0.06A50 50 0 1 0 95.7 70.3A43 43 0 0 1 47.5 0.06Z';
 export function Moon({size = 104}: {size?: number}): ReactElement {
   return (
     <View aria-hidden style={{width: size, height: size}}>
-      <Glow color={colors.accent} opacity={0.36} style={{inset: -size * 0.9}} />
+      <Glow color={colors.accent} opacity={0.36} style={{inset: -size * 0.8}} />
       <View>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Path d={CRESCENT_PATH} fill={colors.moon} />

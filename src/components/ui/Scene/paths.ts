@@ -9,11 +9,19 @@ function getNoise(index: number, seed: number): number {
   return value - Math.floor(value);
 }
 
+/** Titles and numerals stand in this part of the sky, where a star would read as punctuation. */
+function isInTextArea(x: number, y: number): boolean {
+  return Math.abs(x - SCENE_WIDTH / 2) < 115 && y > 150;
+}
+
 function buildStarsPath(count: number, radius: number, seed: number): string {
   return Array.from({length: count}, (_, index) => {
     const x = Math.round(getNoise(index, seed) * SCENE_WIDTH);
     // The exponent thins the stars toward the horizon.
     const y = Math.round(getNoise(index, seed + 1) ** 1.4 * SKY_HEIGHT * 0.8);
+    if (isInTextArea(x, y)) {
+      return '';
+    }
     const arc = `a${radius} ${radius} 0 1 0`;
     return `M${x} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
   }).join('');

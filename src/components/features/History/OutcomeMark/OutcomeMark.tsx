@@ -12,7 +12,7 @@ import {Icon} from '../../../ui/Icon/Icon';
 import {styles} from './styles';
 
 /** `none` is a date without a bedtime. */
-export type MarkKind = NightOutcome | 'tonight' | 'upcoming' | 'none';
+type MarkKind = NightOutcome | 'tonight' | 'upcoming' | 'none';
 
 const GLYPHS: Partial<Record<MarkKind, {icon: LucideIcon; tone: TextTone}>> = {
   onTime: {icon: Check, tone: 'onAccent'},

@@ -33,8 +33,8 @@ export function MilestoneSheet({
             <Medal kind={kind} isEarned size={96} />
           </View>
         </View>
-      }>
-      <Button label={t('milestone.dismiss')} onPress={onClose} />
-    </BottomSheet>
+      }
+      footer={<Button label={t('milestone.dismiss')} onPress={onClose} />}
+    />
   );
 }
