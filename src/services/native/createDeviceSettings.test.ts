@@ -42,3 +42,21 @@ it('reads a changed time zone without being created again', () => {
 
   expect(deviceSettings.getLocaleSettings().timeZone).toBe('Asia/Tokyo');
 });
+
+it.each([
+  ['Asia/Tokyo', true],
+  ['Europe/London', false],
+])(
+  'after London, the zone %s flushes the UTC offset cache: %s',
+  (timeZone, expected) => {
+    getCalendars.mockReturnValue([LONDON_CALENDAR]);
+    const deviceSettings = createDeviceSettings();
+    deviceSettings.getLocaleSettings();
+    getCalendars.mockReturnValue([{...LONDON_CALENDAR, timeZone}]);
+    const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+
+    deviceSettings.getLocaleSettings();
+
+    expect(getOffset.mock.calls.length > 0).toBe(expected);
+  },
+);
