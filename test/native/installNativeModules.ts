@@ -1,4 +1,8 @@
+import {Platform} from 'react-native';
 import type {PhonePlatform} from '../../src/domain/types';
+
+/** test/setup.ts corrects this version, and a registry reset would undo that. */
+const {reactNativeVersion} = Platform.constants;
 
 const resolveWith = (value?: unknown) => jest.fn().mockResolvedValue(value);
 
@@ -57,6 +61,7 @@ export function installNativeModules(platform: PhonePlatform) {
   );
 
   reactNative.Platform.OS = platform;
+  reactNative.Platform.constants.reactNativeVersion = reactNativeVersion;
   reactNative.NativeModules.NotifeeApiModule = notifee;
   reactNative.NativeModules.AlarmSupportAndroid =
     platform === 'android' ? alarmSupport : undefined;
