@@ -31,7 +31,7 @@ export function RowLayout({
   return (
     <View style={styles.row}>
       {icon && <Icon icon={icon} tone={danger ? 'error' : 'secondary'} />}
-      <View style={styles.content}>
+      <View style={[styles.content, Boolean(subtitle) && styles.withSubtitle]}>
         <View style={styles.titleLine}>
           <AppText tone={danger ? 'error' : 'primary'} style={styles.title}>
             {title}

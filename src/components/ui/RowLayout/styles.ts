@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   content: {flex: 1},
+  withSubtitle: {paddingTop: 2, paddingBottom: spacing.xxs},
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
