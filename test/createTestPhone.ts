@@ -28,6 +28,7 @@ export function createTestPhone({
   for (const [key, value] of state ? serializeState(state) : []) {
     phone.storage.rows.set(key, value);
   }
+  phone.appLocker.setSelection(state?.lockSelection ?? null);
   return phone;
 }
 

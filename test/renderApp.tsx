@@ -66,6 +66,10 @@ export function installApp(phone: FakePhone) {
       unmount?.();
       unmount = null;
     },
+    stayClosedUntil(date: Date | string) {
+      app.kill();
+      return app.advanceTo(date);
+    },
     /** Starts a new process, after killing the running one. */
     async launch() {
       app.kill();

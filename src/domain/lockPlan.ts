@@ -1,4 +1,5 @@
-import {getWallTime} from './localDate';
+import {MINUTE_MS} from './instant';
+import {getLocalDate, getWallTime, toInstant} from './localDate';
 import type {
   IsoInstant,
   LockActivity,
@@ -21,11 +22,7 @@ export interface LockPlan {
 }
 
 export function isLockableSelection(selection: LockSelection | null): boolean {
-  return (
-    selection !== null &&
-    selection.appCount + selection.categoryCount > 0 &&
-    selection.appCount <= MAX_LOCKED_APP_COUNT
-  );
+  return selection !== null && selection.appCount <= MAX_LOCKED_APP_COUNT;
 }
 
 /** Ends a running lock at `now` and removes one that has not started. */
@@ -65,9 +62,25 @@ function mergeWindows(windows: LockWindow[]): LockWindow[] {
   return merged;
 }
 
+/**
+ * Returns the earliest instant from `endAt` on whose wall time occurs for the first time.
+ * When clocks go back, a callback for a repeated time fires at its first occurrence,
+ * which would leave the shield up until the next night.
+ */
+function getActivityEnd(endAt: IsoInstant): Date {
+  let end = new Date(endAt);
+  while (
+    toInstant(getLocalDate(end), getWallTime(end)).getTime() + MINUTE_MS <=
+    end.getTime()
+  ) {
+    end = new Date(end.getTime() + MINUTE_MS);
+  }
+  return end;
+}
+
 function toActivity(window: LockWindow): LockActivity {
   const start = new Date(window.startAt);
-  const end = new Date(window.endAt);
+  const end = getActivityEnd(window.endAt);
   return {
     name: `lock-${getWallTime(start)}-${getWallTime(end)}`.replaceAll(':', ''),
     start: {hour: start.getHours(), minute: start.getMinutes()},

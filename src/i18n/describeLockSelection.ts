@@ -6,10 +6,14 @@ export function describeLockSelection(
   selection: LockSelection | null,
   t: TFunction,
 ): string {
-  const {appCount = 0, categoryCount = 0} = selection ?? {};
+  if (selection === null) {
+    return t('lock.none');
+  }
+  const {appCount, categoryCount} = selection;
   const parts = [
     appCount > 0 && t('lock.appCount', {count: appCount}),
     categoryCount > 0 && t('lock.categoryCount', {count: categoryCount}),
   ];
-  return parts.filter(Boolean).join(', ') || t('lock.none');
+  // A selection with neither holds only websites.
+  return parts.filter(Boolean).join(', ') || t('lock.websites');
 }
