@@ -1,7 +1,9 @@
 import {spawnSync, type SpawnSyncReturns} from 'node:child_process';
 import {SAMPLE_RATE, type Signal} from './signal';
 
-export interface Loudness {
+const FIRST_CHANNEL = 'pan=mono|c0=c0';
+
+interface Loudness {
   integratedLufs: number;
   truePeakDecibels: number;
 }
@@ -49,7 +51,7 @@ export function encodeFile(
 /** Returns the first channel at `SAMPLE_RATE`. */
 export function decodeFile(path: string): Signal {
   const {stdout} = runFfmpeg([
-    ...['-i', path, '-af', 'pan=mono|c0=c0'],
+    ...['-i', path, '-af', FIRST_CHANNEL],
     ...['-ar', `${SAMPLE_RATE}`, '-f', 'f32le', '-'],
   ]);
   return new Float32Array(Uint8Array.from(stdout).buffer);
@@ -68,8 +70,10 @@ export function measureLoudness(path: string): Loudness {
 }
 
 export function drawSpectrogram(path: string, imagePath: string): void {
+  const filter = `${FIRST_CHANNEL},showspectrumpic=s=800x256:fscale=log:drange=80`;
+  // With several threads this filter takes minutes per file.
   runFfmpeg([
-    ...['-i', path, '-lavfi'],
-    ...['showspectrumpic=s=1200x400:fscale=log:drange=80', imagePath],
+    ...['-filter_complex_threads', '1'],
+    ...['-i', path, '-lavfi', filter, imagePath],
   ]);
 }

@@ -9,7 +9,7 @@ const ROWS = [
   ['toes', 'feet', 22],
   ['soles', 'feet', 22],
   ['calves', 'calves', 24],
-  ['knees', 'thighs', 20],
+  ['knees', 'knees', 20],
   ['thighs', 'thighs', 24],
   ['hips', 'hips', 24],
   ['wander', 'hips', 20],

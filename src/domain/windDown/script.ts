@@ -7,6 +7,7 @@ export type StepPhase = 'rest' | 'inhale' | 'exhale' | 'tense' | 'release';
 export type BodyRegion =
   | 'feet'
   | 'calves'
+  | 'knees'
   | 'thighs'
   | 'hips'
   | 'belly'

@@ -3,7 +3,6 @@ import {
   createTestRunScript,
   createWindDownScript,
 } from '../../domain/windDown/catalog';
-import type {Unsubscribe} from '../../services/types';
 import {
   isSuspended,
   sessionCreated,
@@ -61,7 +60,7 @@ export function startWindDown({
 }
 
 /** Closes the session without recording anything. */
-export function dismissWindDown(): AppThunk<void> {
+export function dismissWindDown(): AppThunk {
   return (dispatch, getState) => {
     if (isPlayerInUse(getState())) {
       dispatch(stopAudio());
@@ -73,7 +72,7 @@ export function dismissWindDown(): AppThunk<void> {
 }
 
 /** Each press of the back button goes one step: pause, then end, then leave. */
-export function stepBackFromWindDown(): AppThunk<void> {
+export function stepBackFromWindDown(): AppThunk {
   return (dispatch, getState) => {
     const status = getState().playback.session?.status;
     if (!status || status === 'finished') {
@@ -86,9 +85,16 @@ export function stepBackFromWindDown(): AppThunk<void> {
   };
 }
 
-export function subscribeToPlayback(): AppThunk<Unsubscribe> {
-  return (dispatch, _, {audioPlayer}) =>
+/** Follows the player for the life of the process. A finished session closes when the app is next opened. */
+export function subscribeToPlayback(): AppThunk {
+  return (dispatch, getState, {audioPlayer, lifecycle}) => {
     audioPlayer.onEvent(event => dispatch(handlePlaybackEvent(event)));
+    lifecycle.onChange(isForeground => {
+      if (isForeground && getState().playback.session?.status === 'finished') {
+        dispatch(dismissWindDown());
+      }
+    });
+  };
 }
 
 /** Does nothing while a wind-down uses the player. */
@@ -98,7 +104,7 @@ export function playAlarmTone({
 }: {
   sound: AlarmSound;
   isLooping: boolean;
-}): AppThunk<void> {
+}): AppThunk {
   return (_, getState, {audioPlayer, crashReporter, t}) => {
     if (isPlayerInUse(getState())) {
       return;
@@ -116,7 +122,7 @@ export function playAlarmTone({
 }
 
 /** Does nothing while a wind-down uses the player. */
-export function stopAlarmTone(): AppThunk<void> {
+export function stopAlarmTone(): AppThunk {
   return (dispatch, getState) => {
     if (!isPlayerInUse(getState())) {
       dispatch(stopAudio());

@@ -5,6 +5,7 @@ import {
 } from '../../domain/windDown/timeline';
 import {nightFinished, nightWindDownStarted} from '../slices/nights';
 import {
+  isSuspended,
   positionChanged,
   sessionDismissed,
   statusChanged,
@@ -61,10 +62,14 @@ export function playFromStart(): AppThunk<Promise<void>> {
   };
 }
 
-export function suspendWindDown(status: SuspendedStatus): AppThunk<void> {
+export function suspendWindDown(status: SuspendedStatus): AppThunk {
   return (dispatch, getState, {audioPlayer, crashReporter}) => {
     const currentStatus = getState().playback.session?.status;
-    if (currentStatus !== 'starting' && currentStatus !== 'playing') {
+    if (!currentStatus || currentStatus === 'finished') {
+      return;
+    }
+    // The first cause stands, except that a failed player cannot be resumed.
+    if (isSuspended(currentStatus) && status !== 'failed') {
       return;
     }
     dispatch(statusChanged(status));
@@ -99,7 +104,7 @@ export function resumeWindDown(): AppThunk<Promise<void>> {
   };
 }
 
-export function stopAudio(): AppThunk<void> {
+export function stopAudio(): AppThunk {
   return (dispatch, _, {audioPlayer, crashReporter}) => {
     dispatch(stopVoice());
     audioPlayer.stop().catch(crashReporter.captureError);
@@ -111,7 +116,7 @@ export function finishWindDown({
   isCompleted,
 }: {
   isCompleted: boolean;
-}): AppThunk<void> {
+}): AppThunk {
   return (dispatch, getState) => {
     const {session} = getState().playback;
     if (!session || session.status === 'finished') {

@@ -12,7 +12,7 @@ const HAPTIC_BY_PHASE: Partial<Record<StepPhase, HapticPattern>> = {
 };
 
 /** Delivers the cue of the current step, unless it is too late to be of use. */
-export function playCue(): AppThunk<void> {
+export function playCue(): AppThunk {
   return (_, getState, {crashReporter, haptics, screenReader, speech, t}) => {
     const {session} = getState().playback;
     if (session?.status !== 'playing' || session.voice === 'preparing') {
@@ -43,7 +43,7 @@ export function prepareVoice(): AppThunk<Promise<void>> {
   };
 }
 
-export function stopVoice(): AppThunk<void> {
+export function stopVoice(): AppThunk {
   return (_, getState, {crashReporter, speech}) => {
     if (getState().playback.session?.voice === 'ready') {
       speech.stop().catch(crashReporter.captureError);

@@ -16,7 +16,7 @@ import {
 import {playCue} from './playbackCues';
 
 /** The playback position is the only clock of a wind-down: timers stop while the screen is locked. */
-function advanceWindDown(trackSeconds: number): AppThunk<void> {
+function advanceWindDown(trackSeconds: number): AppThunk {
   return (dispatch, getState, {audioPlayer, crashReporter}) => {
     const {session} = getState().playback;
     if (session?.status !== 'playing') {
@@ -40,7 +40,7 @@ function advanceWindDown(trackSeconds: number): AppThunk<void> {
   };
 }
 
-export function handlePlaybackEvent(event: PlaybackEvent): AppThunk<void> {
+export function handlePlaybackEvent(event: PlaybackEvent): AppThunk {
   return (dispatch, getState, {audioPlayer, crashReporter}) => {
     const status = getState().playback.session?.status;
     if (!status) {

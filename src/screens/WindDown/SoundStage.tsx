@@ -35,14 +35,12 @@ export function SoundStage({
 
   return (
     <>
-      <View style={isSuspended(status) && styles.dimmed}>
-        <SoundTimer
-          size={Math.min(MAX_RING_SIZE, size)}
-          soundName={t(`windDown.sound.${sound}`)}
-          remainingMinutes={remainingMinutes}
-          totalMinutes={durationSeconds / 60}
-        />
-      </View>
+      <SoundTimer
+        size={Math.min(MAX_RING_SIZE, size)}
+        soundName={t(`windDown.sound.${sound}`)}
+        remainingMinutes={remainingMinutes}
+        totalMinutes={durationSeconds / 60}
+      />
       <View style={[styles.text, styles.soundText]}>
         {isSuspended(status) ? (
           <SuspensionCaption status={status} />

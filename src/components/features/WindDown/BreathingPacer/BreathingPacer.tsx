@@ -55,7 +55,7 @@ export function BreathingPacer({
   return (
     <View style={[styles.pacer, {width: size, height: size}]}>
       <Animated.View aria-hidden style={[styles.layer, brightness]}>
-        <Glow color={colors.teal} opacity={0.16} />
+        <Glow color={colors.teal} opacity={0.34} />
         <Svg width={size} height={size}>
           <Circle
             cx={size / 2}

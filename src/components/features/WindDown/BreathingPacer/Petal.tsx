@@ -9,7 +9,7 @@ import {styles} from './styles';
 
 /** Fractions of the pacer's size. */
 const DIAMETER = 0.56;
-const CLOSED_OFFSET = 0.025;
+const CLOSED_OFFSET = 0.05;
 const OPEN_OFFSET = 0.18;
 
 const TWIST_DEGREES = 22.5;
@@ -40,9 +40,9 @@ export function Petal({angle, pacerSize, openness}: PetalProps): ReactElement {
       <Svg width={diameter} height={diameter}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.teal} stopOpacity={0.2} />
-            <Stop offset={0.6} stopColor={colors.teal} stopOpacity={0.04} />
-            <Stop offset={1} stopColor={colors.teal} stopOpacity={0} />
+            <Stop offset={0} stopColor={colors.teal} stopOpacity={0.24} />
+            <Stop offset={0.3} stopColor={colors.teal} stopOpacity={0.06} />
+            <Stop offset={0.7} stopColor={colors.teal} stopOpacity={0} />
           </LinearGradient>
           <LinearGradient id={`${gradientId}-edge`} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={colors.teal} stopOpacity={0.75} />

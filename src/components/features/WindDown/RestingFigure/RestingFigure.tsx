@@ -28,8 +28,8 @@ export function RestingFigure({
   muscleState,
 }: RestingFigureProps): ReactElement {
   return (
-    <View aria-hidden style={{width: size, height: size}}>
-      <Glow color={colors.teal} opacity={0.14} />
+    <View aria-hidden style={[styles.figure, {width: size, height: size}]}>
+      <Glow color={colors.teal} opacity={0.22} />
       <View style={[styles.layer, styles.ring]} />
       <View style={styles.layer}>
         <Silhouette />

@@ -1,7 +1,7 @@
 import {memo, useId, type ReactElement} from 'react';
 import Svg, {ClipPath, Defs, G, Path} from 'react-native-svg';
-import {colors} from '../../../../theme/colors';
-import {BODY_PATH, CONTOURS_PATH, VIEW_BOX} from './geometry';
+import {colors, scenePalettes} from '../../../../theme/colors';
+import {BODY_PATH, CONTOURS_PATH, PILLOW_PATH, VIEW_BOX} from './geometry';
 
 export const Silhouette = memo(function Silhouette(): ReactElement {
   const clipId = useId();
@@ -13,9 +13,16 @@ export const Silhouette = memo(function Silhouette(): ReactElement {
         </ClipPath>
       </Defs>
       <Path
-        d={BODY_PATH}
+        d={PILLOW_PATH}
         fill={colors.teal}
-        fillOpacity={0.1}
+        fillOpacity={0.07}
+        stroke={colors.teal}
+        strokeOpacity={0.3}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={BODY_PATH}
+        fill={scenePalettes.night.sky[3]}
         stroke={colors.teal}
         strokeOpacity={0.65}
         strokeWidth={1.4}

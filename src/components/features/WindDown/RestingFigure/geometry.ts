@@ -11,9 +11,9 @@ export interface Area {
 }
 
 /** The figure is 400 units tall, with x = 0 on its centre line, in a square of `VIEW_SIZE`. */
-export const VIEW_SIZE = 460;
+export const VIEW_SIZE = 470;
 export const VIEW_LEFT = -VIEW_SIZE / 2;
-export const VIEW_TOP = -30;
+export const VIEW_TOP = -42;
 export const VIEW_BOX = `${VIEW_LEFT} ${VIEW_TOP} ${VIEW_SIZE} ${VIEW_SIZE}`;
 
 // prettier-ignore
@@ -58,6 +58,9 @@ export const BODY_PATH = createSmoothPath([
   ...RIGHT_OUTLINE.map(([x, y]): Point => [-x, y]).reverse(),
 ]);
 
+export const PILLOW_PATH =
+  'M-54 -4Q0 -14 54 -4Q62 -3 61 5Q57 28 61 52Q62 60 54 61Q0 70 -54 61Q-62 60 -61 52Q-57 28 -61 5Q-62 -3 -54 -4Z';
+
 /** Shallow arcs across the figure, like the ripples on the lake. */
 export const CONTOURS_PATH = Array.from(
   {length: 58},
@@ -82,6 +85,7 @@ function createAreas(
 export const REGION_AREAS: Record<BodyRegion, Area[]> = {
   feet: createAreas(33, 386, 30, 32),
   calves: createAreas(27, 330, 28, 54),
+  knees: createAreas(25, 292, 26, 28),
   thighs: createAreas(23, 256, 30, 56),
   hips: createAreas(0, 200, 54, 38),
   belly: createAreas(0, 160, 42, 38),

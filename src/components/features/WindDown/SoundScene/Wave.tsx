@@ -46,7 +46,7 @@ export function Wave({
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={fill[0]} />
-            <Stop offset={0.7} stopColor={fill[1]} />
+            <Stop offset={0.5} stopColor={fill[1]} />
           </LinearGradient>
         </Defs>
         <Path d={`${crestPath}V${height}H0Z`} fill={`url(#${gradientId})`} />
