@@ -18,17 +18,17 @@ export const FAKE_SIGN_IN_CODE = '482916';
 type RequestName = Exclude<keyof Account, 'signOut'>;
 
 /** In `hang` the server handles a request, but its answer waits for the next mode. */
-export type NetworkMode = 'online' | 'offline' | 'hang';
+type NetworkMode = 'online' | 'offline' | 'hang';
 
 /** What the server stores. Pass the same object to a second fake for a new phone. */
-export interface FakeServer {
+interface FakeServer {
   codesByEmail: Map<string, {sentAtMs: number; attemptCount: number}>;
   usersByEmail: Map<string, AccountUser>;
   entitlementsByUserId: Map<string, ServerEntitlement>;
   userIdsBySubscriptionId: Map<string, string>;
 }
 
-export interface FakeAccount extends Account {
+interface FakeAccount extends Account {
   server: FakeServer;
   /** Every request that the app made, in order. */
   requests: RequestName[];

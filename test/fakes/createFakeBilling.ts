@@ -26,11 +26,11 @@ export const BILLING_MODES = [
 export type BillingMode = (typeof BILLING_MODES)[number];
 
 /** The user's account at the store. Pass the same object to a second fake for a new phone. */
-export interface StoreAccount {
+interface StoreAccount {
   purchase: Purchase | null;
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   storeAccount: StoreAccount;
   getMode(): BillingMode;
   /** Calls that are waiting continue in the new mode, so `hang` then `succeed` is a late success. */
