@@ -122,7 +122,7 @@ export function createHarp(random: Random): Signal[] {
         [4, 0.08],
       ],
       attackSeconds: 0.008,
-      decaySeconds: 0.6,
+      decaySeconds: 0.45,
     },
     {
       phrases: [

@@ -76,7 +76,7 @@ export function getRms(signal: Signal): number {
   return Math.sqrt(energy / signal.length);
 }
 
-export function normalizeRms(signal: Signal): Signal {
+function normalizeRms(signal: Signal): Signal {
   const rms = getRms(signal);
   return signal.map(sample => sample / rms);
 }

@@ -12,7 +12,7 @@ export function isSuspended(status: PlaybackStatus): status is SuspendedStatus {
   return status === 'paused' || status === 'interrupted' || status === 'failed';
 }
 
-export interface PlaybackSession {
+interface PlaybackSession {
   /** Null during a test run. */
   nightId: string | null;
   script: WindDownScript;

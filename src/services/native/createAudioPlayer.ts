@@ -1,16 +1,17 @@
 import type {AudioPlayer, PlaybackEvent} from '../types';
 
-type Connection = typeof import('./trackPlayerConnection');
+type Player = Omit<AudioPlayer, 'onEvent'>;
 
 /** Evaluates react-native-track-player, which launch and headless tasks do not need. */
-function loadConnection(): Connection {
+function connectPlayer(emit: (event: PlaybackEvent) => void): Promise<Player> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require('./trackPlayerConnection');
+  const {connectTrackPlayer} = require('./trackPlayerConnection');
+  return connectTrackPlayer(emit);
 }
 
 export function createAudioPlayer(): AudioPlayer {
   const listeners = new Set<(event: PlaybackEvent) => void>();
-  let player: Omit<AudioPlayer, 'onEvent'> | undefined;
+  let player: Player | undefined;
   let lastCommand: Promise<unknown> = Promise.resolve();
 
   function emit(event: PlaybackEvent): void {
@@ -29,7 +30,7 @@ export function createAudioPlayer(): AudioPlayer {
       enqueue(async () => {
         // Setup waits for the first track because the Android service holds a wake lock.
         // A second setup rejects, so only a failed one is repeated.
-        player ??= await loadConnection().connectTrackPlayer(emit);
+        player ??= await connectPlayer(emit);
         await player.play(request);
       }),
     pause: () => enqueue(() => player?.pause()),

@@ -3,7 +3,7 @@ import type {BodyRegion} from '../../../../domain/windDown/script';
 type Point = readonly [x: number, y: number];
 
 /** An ellipse in figure units. */
-export interface Area {
+interface Area {
   x: number;
   y: number;
   radiusX: number;
