@@ -14,3 +14,14 @@ it('announces a message', () => {
     'Hold still',
   );
 });
+
+it('moves the cursor to a view', () => {
+  const view = {};
+
+  createScreenReader().focus(view);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+    view,
+    'focus',
+  );
+});

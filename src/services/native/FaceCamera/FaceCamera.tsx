@@ -1,13 +1,11 @@
 import type {ReactElement} from 'react';
 import type {FaceCameraProps} from '../../types';
 
-/** Evaluates the camera and detector libraries, which create native objects that a launch does not need. */
-function loadFrontCamera(): typeof import('./FrontCamera') {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require('./FrontCamera');
-}
+type FrontCameraModule = typeof import('./FrontCamera');
 
 export function FaceCamera(props: FaceCameraProps): ReactElement {
-  const {FrontCamera} = loadFrontCamera();
+  // Evaluating the camera and detector libraries creates native objects, which a launch does not need.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const {FrontCamera}: FrontCameraModule = require('./FrontCamera');
   return <FrontCamera {...props} />;
 }

@@ -1,6 +1,9 @@
 import {TurboModuleRegistry, type TurboModule} from 'react-native';
 
-/** The Android calls that notifee lacks. Codegen requires this file's name and its default export. */
+/**
+ * The Android calls that notifee lacks. Codegen requires this file's name and both exports.
+ * @public
+ */
 export interface Spec extends TurboModule {
   setShowWhenLocked(isEnabled: boolean): void;
   canUseFullScreenIntent(): boolean;
