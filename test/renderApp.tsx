@@ -54,8 +54,10 @@ export function installApp(phone: FakePhone) {
     advanceTo: (date: Date | string) =>
       app.run(() => phone.clock.advanceTo(date)),
     /** Presses the control with this accessible name. A string must match whole. */
-    async press(name: string | RegExp, role = 'button') {
-      fireEvent.press(screen.getByRole(role, {name}));
+    press: (name: string | RegExp, role = 'button') =>
+      app.pressElement(screen.getByRole(role, {name})),
+    async pressElement(element: Parameters<typeof fireEvent.press>[0]) {
+      fireEvent.press(element);
       await app.run(() => {});
     },
     moveToBackground: () => app.run(() => phone.lifecycle.setForeground(false)),

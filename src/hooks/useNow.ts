@@ -7,14 +7,23 @@ import {useServices} from './useServices';
 export function useNow(intervalMs = MINUTE_MS): Date {
   const {clock} = useServices();
   const isForeground = useAppSelector(state => state.device.isForeground);
-  const [tickCount, countTick] = useReducer((count: number) => count + 1, 0);
+  const [, requestRender] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
-    if (isForeground) {
-      const delayMs = intervalMs - (clock.now().getTime() % intervalMs);
-      return clock.setTimer(countTick, delayMs);
+    if (!isForeground) {
+      return;
     }
-  }, [clock, intervalMs, isForeground, tickCount]);
+    let cancelTimer: () => void;
+    function scheduleTick(): void {
+      const delayMs = intervalMs - (clock.now().getTime() % intervalMs);
+      cancelTimer = clock.setTimer(() => {
+        requestRender();
+        scheduleTick();
+      }, delayMs);
+    }
+    scheduleTick();
+    return () => cancelTimer();
+  }, [clock, intervalMs, isForeground]);
 
   return clock.now();
 }

@@ -88,7 +88,11 @@ export function AppNavigator(): ReactElement {
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={Onboarding} />
+          <Stack.Screen
+            name="Onboarding"
+            component={Onboarding}
+            options={{animation: 'fade'}}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,7 +1,8 @@
 import type {StackScreenProps} from '@react-navigation/stack';
 
 export type RootStackParamList = {
-  Onboarding: undefined;
+  /** Starts at the first step without params. */
+  Onboarding: {stepIndex: number} | undefined;
   Home: undefined;
   Schedules: undefined;
   /** Creates a schedule when `scheduleId` is absent. */

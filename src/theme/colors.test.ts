@@ -61,6 +61,7 @@ describe('text contrast', () => {
     ['text', 'cards', cards],
     ['text', 'selected cards', selectedCards],
     ['text', 'chips', chips],
+    ['text', 'the scrim over the sunset', [[sunset.glow, colors.scrim]]],
     ['text', 'the alert colour', [[colors.alert]]],
     ['textSecondary', 'screens', screens],
     ['textSecondary', 'cards', cards],

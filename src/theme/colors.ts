@@ -25,6 +25,8 @@ export const colors = {
   track: 'rgba(255, 255, 255, 0.16)',
   accentTint: 'rgba(255, 215, 154, 0.1)',
   accentBorder: 'rgba(255, 215, 154, 0.35)',
+  /** Behind text that stands on the horizon's glow. */
+  scrim: 'rgba(3, 5, 13, 0.45)',
   backdrop: 'rgba(3, 5, 13, 0.72)',
 } as const;
 

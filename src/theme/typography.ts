@@ -37,22 +37,20 @@ const TABULAR: TextStyle = {fontVariant: ['tabular-nums']};
 // Arguments: family, size, line height, largest system text scale.
 export const typography = {
   /** The time on the alarm and in the editor. */
-  clock: defineVariant(fonts.light, 84, 96, 1, {...TABULAR, letterSpacing: -3}),
+  clock: defineVariant(fonts.light, 80, 94, 1, {...TABULAR, letterSpacing: -3}),
   /** Numerals inside the ring. */
-  display: defineVariant(fonts.light, 62, 72, 1.1, {
-    ...TABULAR,
-    letterSpacing: -2,
-  }),
+  display: defineVariant(fonts.light, 62, 72, 1.1, {letterSpacing: -2}),
   stat: defineVariant(fonts.light, 44, 52, 1.2, {letterSpacing: -1}),
   /** The unit beside `clock` or `display` numerals, and the pacer's word. */
-  unit: defineVariant(fonts.light, 30, 38, 1.2),
+  unit: defineVariant(fonts.light, 30, 38, 1.2, {letterSpacing: 0}),
   brand: defineVariant(fonts.medium, 42, 50, 1.2, {letterSpacing: -1.2}),
   title: defineVariant(fonts.medium, 30, 36, 1.4, {letterSpacing: -0.6}),
   heading: defineVariant(fonts.medium, 21, 27, 1.6, {letterSpacing: -0.2}),
   lead: defineVariant(fonts.regular, 19, 26, 1.8),
   header: defineVariant(fonts.semiBold, 17, 22, 1.4),
-  /** The line above the numerals inside the ring. */
-  ringCaption: defineVariant(fonts.regular, 16, 22, 1.3),
+  /** Text inside the ring or the header, where space cannot grow. */
+  compact: defineVariant(fonts.regular, 16, 22, 1.2),
+  compactStrong: defineVariant(fonts.medium, 16, 22, 1.2),
   /** Buttons and card titles. */
   label: defineVariant(fonts.semiBold, 17, 22, 2),
   body: defineVariant(fonts.regular, 16, 22, 2),

@@ -142,6 +142,26 @@ it('leaves no row, notification or session after Delete all data', async () => {
   expect(screen.getByRole('button', {name: 'Get started'})).toBeOnTheScreen();
 });
 
+it('says so when storage refuses to delete', async () => {
+  const app = await openSettings();
+  app.phone.storage.failsWrites = true;
+
+  await app.press('Delete all data');
+  await app.press('Delete everything');
+
+  expect(screen.getByText(/Couldn't delete everything/)).toBeOnTheScreen();
+});
+
+it('asks to sign in again when the session ended before the account was deleted', async () => {
+  const app = await openSettingsSignedIn();
+  await app.phone.account.signOut();
+
+  await app.press('Delete account');
+  await app.press('Delete my account');
+
+  expect(screen.getByText(/Sign in again to delete/)).toBeOnTheScreen();
+});
+
 it('does not write deleted history back on the next change', async () => {
   const app = await openSettingsSignedIn();
   await app.press('Delete all data');

@@ -3,7 +3,7 @@ import {expectVisible, launchPhone} from './harness';
 /** The bedtime is 22:30 and the lock lasts 60 minutes. The app is dead throughout. */
 async function openSocialApp(minutesAfterBedtime) {
   const phone = await launchPhone({scenario: 'premium-short-lock'});
-  await expectVisible(phone.getButton(/^Apps lock at bedtime/));
+  await expectVisible(phone.getButton(/^Apps will lock/));
   await phone.page.evaluate(() => window.simulator.killApp());
   await phone.advanceToAlarm();
   await phone.advanceSeconds(minutesAfterBedtime * 60);

@@ -8,9 +8,12 @@ export const deleteAllData =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, {persistence, reconciler, crashReporter}) => {
     try {
+      // Tried before the reset, which unmounts the screen that reports a failure.
+      await persistence.removeAllRows();
       dispatch(dismissWindDown());
       await dispatch(signOut());
       dispatch(allDataDeleted());
+      // Removes what was written since the first removal.
       await persistence.flush();
       await Promise.all([
         persistence.removeAllRows(),

@@ -94,7 +94,13 @@ export function Alarm({navigation}: ScreenProps<'Alarm'>): ReactElement {
         </AppText>
         <View style={styles.chip}>
           {night && <RepeatChip night={night} />}
-          {isTest && <Chip icon={FlaskConical} label={t('testRun.name')} />}
+          {isTest && (
+            <Chip
+              variant="dark"
+              icon={FlaskConical}
+              label={t('testRun.name')}
+            />
+          )}
         </View>
       </View>
       <AppText variant="subtitle" align="center">

@@ -46,7 +46,7 @@ export function AlarmReadiness({
       <ListRow
         {...row}
         key={kind}
-        subtitle={t(`permission.${kind}.cause`)}
+        subtitle={t(`permission.${kind}.problem`)}
         accessory={
           <Button
             size="small"

@@ -1,11 +1,12 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {FaceOutline} from '../../components/features/BedCheck/FaceOutline/FaceOutline';
 import {PostureChips} from '../../components/features/BedCheck/PostureChips/PostureChips';
 import {Header} from '../../components/layout/Header/Header';
 import {Screen} from '../../components/layout/Screen/Screen';
+import {useIsShortScreen} from '../../components/layout/useIsShortScreen';
 import {AppText} from '../../components/ui/AppText/AppText';
 import {Button} from '../../components/ui/Button/Button';
 import {Icon} from '../../components/ui/Icon/Icon';
@@ -18,6 +19,10 @@ import {useTimeout} from '../../hooks/useTimeout';
 import {sizes} from '../../theme/metrics';
 import {styles} from './styles';
 import {usePostureCheck} from './usePostureCheck';
+
+/** The height that the header, instructions and buttons need; the outline takes the rest. */
+const RESERVED_HEIGHT = {regular: 400, short: 265};
+const MAX_OUTLINE_HEIGHT = 480;
 
 interface CameraCheckProps {
   /** False while the permission is being read. */
@@ -38,6 +43,8 @@ export function CameraCheck({
   const {t} = useTranslation();
   const {FaceCamera, screenReader} = useServices();
   const isActive = useIsActive();
+  const {height} = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const hasTimedOut = useTimeout(CHECK_TIMEOUT_MS);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const {progress, addSample} = usePostureCheck(isActive, onUnavailable);
@@ -79,6 +86,10 @@ export function CameraCheck({
       contentStyle={styles.cameraContent}
       footer={footer}>
       <FaceOutline
+        height={Math.min(
+          MAX_OUTLINE_HEIGHT,
+          height - RESERVED_HEIGHT[isShort ? 'short' : 'regular'],
+        )}
         progress={progress.hold.heldMs / HOLD_DURATION_MS}
         isLit={progress.needsLight}>
         {hasPermission && (
@@ -90,7 +101,7 @@ export function CameraCheck({
         )}
       </FaceOutline>
       <View style={styles.instructions}>
-        <PostureChips verdict={progress.hint} />
+        {!isShort && <PostureChips verdict={progress.hint} />}
         <AppText
           role="heading"
           variant="heading"
@@ -104,12 +115,17 @@ export function CameraCheck({
             : hint}
         </AppText>
       </View>
-      <View style={styles.privacy}>
-        <Icon icon={ShieldCheck} size={sizes.iconSmall} tone="secondary" />
-        <AppText variant="caption" tone="secondary" style={styles.privacyText}>
-          {t('bedCheck.privacy')}
-        </AppText>
-      </View>
+      {!footer && (
+        <View style={styles.privacy}>
+          <Icon icon={ShieldCheck} size={sizes.iconSmall} tone="secondary" />
+          <AppText
+            variant="caption"
+            tone="secondary"
+            style={styles.privacyText}>
+            {t('bedCheck.privacy')}
+          </AppText>
+        </View>
+      )}
     </Screen>
   );
 }

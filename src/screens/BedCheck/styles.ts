@@ -5,7 +5,7 @@ import {spacing} from '../../theme/metrics';
 export const styles = StyleSheet.create({
   background: {...StyleSheet.absoluteFill, backgroundColor: colors.darkRoom},
   manualContent: {paddingBottom: '20%'},
-  cameraContent: {justifyContent: 'space-between', gap: spacing.xs},
+  cameraContent: {justifyContent: 'space-between', gap: 0, paddingTop: 0},
   instructions: {alignItems: 'center', gap: spacing.sm},
   prompt: {maxWidth: 240},
   privacy: {
@@ -17,5 +17,5 @@ export const styles = StyleSheet.create({
   },
   privacyText: {flexShrink: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-  action: {flexGrow: 1},
+  action: {flexGrow: 1, flexShrink: 1},
 });

@@ -42,7 +42,7 @@ export function UnlockCountdown({
           hasKnob
           size={RING_SIZE}
           progress={elapsedSeconds / EMERGENCY_UNLOCK_WAIT_SECONDS}>
-          <AppText variant="ringCaption" tone="secondary">
+          <AppText variant="compact" tone="secondary">
             {t('unlock.caption')}
           </AppText>
           <AppText variant="display">{seconds}</AppText>

@@ -6,8 +6,8 @@ import {getMinutesUntil, splitMinutes} from '../../domain/instant';
 import type {IsoInstant} from '../../domain/types';
 import {useNow} from '../../hooks/useNow';
 
-/** The ring fills over the last 12 hours before bedtime. */
-const RING_MINUTES = 12 * 60;
+/** The ring fills over a waking day. */
+const RING_MINUTES = 16 * 60;
 
 interface CountdownProps {
   bedtime: IsoInstant;

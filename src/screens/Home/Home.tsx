@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {WeekStrip} from '../../components/features/Home/WeekStrip/WeekStrip';
 import {Screen} from '../../components/layout/Screen/Screen';
@@ -18,15 +18,20 @@ import {TonightWindDown} from './TonightWindDown';
 export function Home({navigation}: ScreenProps<'Home'>): ReactElement {
   const status = useAppSelector(selectHomeStatus);
   const week = useAppSelector(selectWeek);
+  const [bannerHeight, setBannerHeight] = useState(0);
   const hasBedtime = status.kind !== 'empty' && status.kind !== 'off';
 
   return (
     <Screen
-      background={<HomeScene status={status} />}
+      background={<HomeScene status={status} bannerHeight={bannerHeight} />}
       header={<HomeHeader />}
       contentStyle={styles.content}
       footer={<HomeAction statusKind={status.kind} />}>
-      <HomeBanners />
+      <View
+        onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
+        style={styles.banners}>
+        <HomeBanners />
+      </View>
       <View style={[styles.hero, !hasBedtime && styles.emptyHero]}>
         <HomeHero status={status} />
       </View>

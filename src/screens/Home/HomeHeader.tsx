@@ -19,6 +19,7 @@ export function HomeHeader(): ReactElement {
 
   const streakChip = (hasSchedules || streak > 0) && (
     <Chip
+      variant="compact"
       icon={Flame}
       iconTone={streak > 0 ? 'accent' : 'secondary'}
       label={t('home.streak', {count: streak})}

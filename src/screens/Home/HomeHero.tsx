@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {RepeatChip} from '../../components/features/Alarm/RepeatChip/RepeatChip';
 import {HomeRing} from '../../components/features/Home/HomeRing/HomeRing';
 import {AppText} from '../../components/ui/AppText/AppText';
@@ -17,6 +18,7 @@ import {selectPendingNight} from '../../redux/selectors/nights';
 import {pauseChanged} from '../../redux/slices/overrides';
 import {setNightSkipped} from '../../redux/thunks/tonight';
 import {NextBedtime} from './NextBedtime';
+import {styles} from './styles';
 
 function WordRing(props: {
   caption: string;
@@ -46,7 +48,7 @@ export function HomeHero({status}: {status: HomeStatus}): ReactElement {
     describeNight(night, nightDate, formatter, t);
 
   const nextAlarm = pendingNight && (
-    <AppText variant="subtitle" align="center">
+    <AppText variant="subtitle" align="center" style={styles.note}>
       {t('home.nextAlarm', {
         night: getName(pendingNight),
         time: formatter.formatTime(pendingNight.scheduledAt),
@@ -74,11 +76,13 @@ export function HomeHero({status}: {status: HomeStatus}): ReactElement {
             progress={1}
             caption={t('home.ringing.caption')}
             word={t('home.ringing.word')}>
-            <AppText variant="ringCaption">
+            <AppText variant="compact">
               {formatter.formatTime(status.night.scheduledAt)}
             </AppText>
           </WordRing>
-          <RepeatChip night={status.night} />
+          <View style={styles.note}>
+            <RepeatChip night={status.night} />
+          </View>
         </>
       );
     case 'skipped':
@@ -88,6 +92,7 @@ export function HomeHero({status}: {status: HomeStatus}): ReactElement {
             caption={getName(status.night)}
             word={t('history.outcome.skipped')}>
             <Chip
+              variant="compact"
               icon={Undo2}
               label={t('common.undo')}
               onPress={() => dispatch(setNightSkipped(status.night, false))}
@@ -105,6 +110,7 @@ export function HomeHero({status}: {status: HomeStatus}): ReactElement {
             })}
             word={t('history.outcome.paused')}>
             <Chip
+              variant="compact"
               icon={Play}
               label={t('home.resume')}
               onPress={() => dispatch(pauseChanged(null))}

@@ -1,4 +1,6 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {getHomeRingSize} from '../../components/features/Home/HomeRing/HomeRing';
 import {Scene} from '../../components/ui/Scene/Scene';
 import {getMinutesUntil, MINUTE_MS} from '../../domain/instant';
 import {useNow} from '../../hooks/useNow';
@@ -8,16 +10,45 @@ const EVENING_MINUTES = 180;
 const UPDATE_INTERVAL_MS = 30 * MINUTE_MS;
 const MAX_DARKNESS = 0.7;
 
+/** The status bar and header above the ring, and the hills below it. */
+const RING_CLEARANCE = 200;
+const EMPTY_HORIZON = 0.71;
+const MAX_HORIZON = 0.88;
+
+interface HomeSceneProps {
+  status: HomeStatus;
+  /** Banners push the ring down, and the horizon stays below the ring. */
+  bannerHeight: number;
+}
+
 /** The landscape, which darkens in steps through the last hours before bedtime. */
-export function HomeScene({status}: {status: HomeStatus}): ReactElement {
+export function HomeScene({
+  status,
+  bannerHeight,
+}: HomeSceneProps): ReactElement {
+  const {height} = useWindowDimensions();
   const now = useNow(UPDATE_INTERVAL_MS);
   if (status.kind === 'empty' || status.kind === 'off') {
-    return <Scene horizon={0.71} />;
+    return (
+      <Scene
+        horizon={Math.min(
+          MAX_HORIZON,
+          EMPTY_HORIZON + bannerHeight / height / 2,
+        )}
+      />
+    );
   }
   const remainingMinutes =
     status.kind === 'countdown' || status.kind === 'ringing'
       ? getMinutesUntil(status.night.scheduledAt, now)
       : EVENING_MINUTES;
   const eveningProgress = Math.max(0, 1 - remainingMinutes / EVENING_MINUTES);
-  return <Scene horizon={0.59} darkness={eveningProgress * MAX_DARKNESS} />;
+  const horizon =
+    (bannerHeight + getHomeRingSize(height) + RING_CLEARANCE) / height;
+  return (
+    <Scene
+      horizon={Math.min(MAX_HORIZON, horizon)}
+      darkness={eveningProgress * MAX_DARKNESS}
+    />
+  );
 }

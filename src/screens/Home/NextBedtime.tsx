@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Chip} from '../../components/ui/Chip/Chip';
 import {FieldError} from '../../components/ui/FieldError/FieldError';
 import {addMinutes} from '../../domain/instant';
@@ -14,6 +15,7 @@ import {useFormatter} from '../../i18n/FormatterContext';
 import {selectNightDate} from '../../redux/selectors/device';
 import {moveNight} from '../../redux/thunks/tonight';
 import {Countdown} from './Countdown';
+import {styles} from './styles';
 import {TonightSheet} from './TonightSheet';
 
 interface NextBedtimeProps {
@@ -28,14 +30,14 @@ function UndoMove({night, shiftMinutes}: NextBedtimeProps): ReactElement {
   const [error, setError] = useState<MoveError | null>(null);
   const time = formatTime(addMinutes(night.scheduledAt, -shiftMinutes));
   return (
-    <>
+    <View style={styles.note}>
       <Chip
         icon={Undo2}
         label={t('home.undoMove', {time})}
         onPress={() => setError(dispatch(moveNight(night, 0)))}
       />
       <FieldError message={error && t(`tonight.error.${error}`)} />
-    </>
+    </View>
   );
 }
 
@@ -54,6 +56,7 @@ export function NextBedtime(props: NextBedtimeProps): ReactElement {
     <>
       <Countdown bedtime={night.scheduledAt}>
         <Chip
+          variant="compact"
           label={label}
           trailingIcon={Pencil}
           accessibilityHint={t('home.bedtimeChipHint')}

@@ -23,6 +23,7 @@ import {selectLockedUntil} from '../../redux/selectors/plans';
 import {lockSelectionChanged} from '../../redux/slices/lockSelection';
 import {requestPermission} from '../../redux/thunks/permissions';
 import type {RootState} from '../../redux/types';
+import {LockTimes} from './LockTimes';
 
 const ICONS = {
   locked: Lock,
@@ -84,8 +85,9 @@ export function LockedApps({
       <StatusMessage
         icon={ICONS[status]}
         title={t(`lock.status.${status}.title`, values)}
-        message={t(`lock.status.${status}.message`, values)}
-      />
+        message={t(`lock.status.${status}.message`, values)}>
+        {(status === 'chosen' || status === 'empty') && <LockTimes />}
+      </StatusMessage>
       <AppText variant="caption" tone="secondary" align="center">
         {t('lock.privacy')}
       </AppText>

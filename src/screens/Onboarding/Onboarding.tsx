@@ -1,5 +1,6 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import type {ScreenProps} from '../../navigation/routes';
 import {selectIsLockSupported} from '../../redux/selectors/lockAccess';
 import {settingsChanged} from '../../redux/slices/settings';
 import {BedtimeStep} from './BedtimeStep';
@@ -14,16 +15,24 @@ const STEPS = [
   'screenTime',
 ] as const;
 
-export function Onboarding(): ReactElement {
+/** Each step is a route, so the back button and gesture return to the previous one. */
+export function Onboarding({
+  navigation,
+  route,
+}: ScreenProps<'Onboarding'>): ReactElement {
   const dispatch = useAppDispatch();
   const isLockSupported = useAppSelector(selectIsLockSupported);
-  const [stepIndex, setStepIndex] = useState(0);
+  const stepIndex = route.params?.stepIndex ?? 0;
   const steps = STEPS.filter(step => step !== 'screenTime' || isLockSupported);
   const step = steps[stepIndex] ?? 'welcome';
 
   function showNextStep(): void {
+    // A second tap during the transition must not push the step twice.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (stepIndex + 1 < steps.length) {
-      setStepIndex(stepIndex + 1);
+      navigation.push('Onboarding', {stepIndex: stepIndex + 1});
     } else {
       dispatch(settingsChanged({onboarded: true}));
     }
@@ -35,16 +44,11 @@ export function Onboarding(): ReactElement {
   const progress = {
     stepNumber: stepIndex,
     stepCount: steps.length - 1,
-    onBack: () => setStepIndex(stepIndex - 1),
+    onBack: navigation.goBack,
   };
   return step === 'bedtime' ? (
     <BedtimeStep progress={progress} onNext={showNextStep} />
   ) : (
-    <PermissionStep
-      key={step}
-      kind={step}
-      progress={progress}
-      onNext={showNextStep}
-    />
+    <PermissionStep kind={step} progress={progress} onNext={showNextStep} />
   );
 }

@@ -31,6 +31,7 @@ export function PermissionStep({
   async function requestAndContinue(): Promise<void> {
     setIsRequesting(true);
     await dispatch(requestPermission(kind));
+    setIsRequesting(false);
     onNext();
   }
 

@@ -1,7 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {WindDownTiles} from '../../components/features/ScheduleEditor/WindDownTiles/WindDownTiles';
 import {Header} from '../../components/layout/Header/Header';
 import {Screen} from '../../components/layout/Screen/Screen';
@@ -27,6 +28,7 @@ import {selectIsPremium} from '../../redux/selectors/entitlement';
 import {scheduleDeleted} from '../../redux/slices/schedules';
 import {saveSchedule} from '../../redux/thunks/schedules';
 import {LockFields} from './LockFields';
+import {styles} from './styles';
 import {TimeFields} from './TimeFields';
 import {useDiscardGuard} from './useDiscardGuard';
 
@@ -44,6 +46,7 @@ export function ScheduleEditor({
   const [initialDraft] = useState<ScheduleDraft>(schedule ?? DEFAULT_DRAFT);
   const [draft, setDraft] = useState(initialDraft);
   const [errors, setErrors] = useState<ScheduleErrors>({});
+  const scrollRef = useRef<ScrollView>(null);
   const deleteSheet = useSheet();
   const discardGuard = useDiscardGuard(
     JSON.stringify(draft) !== JSON.stringify(initialDraft),
@@ -66,6 +69,8 @@ export function ScheduleEditor({
     haptics.trigger(isSaved ? 'success' : 'error');
     if (isSaved) {
       returnHome();
+    } else if (saveErrors.time ?? saveErrors.days) {
+      scrollRef.current?.scrollTo({y: 0});
     }
   }
 
@@ -90,6 +95,8 @@ export function ScheduleEditor({
 
   return (
     <Screen
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
       header={
         <Header
           title={t('editor.title')}

@@ -2,9 +2,10 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserX from 'lucide-react-native/icons/user-x';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Section} from '../../components/layout/Section/Section';
+import {FieldError} from '../../components/ui/FieldError/FieldError';
 import {ListGroup} from '../../components/ui/ListGroup/ListGroup';
 import {ListRow} from '../../components/ui/ListRow/ListRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
@@ -18,6 +19,14 @@ export function AccountSection(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const user = useAppSelector(state => state.account.user);
+
+  const [hasSessionExpired, setHasSessionExpired] = useState(false);
+
+  async function requestAccountDeletion(): Promise<string | null> {
+    const result = await dispatch(deleteAccount());
+    setHasSessionExpired(!result.ok && result.reason === 'signedOut');
+    return result.ok ? null : t('settings.deleteAccount.error');
+  }
 
   return (
     <Section title={t('settings.account')}>
@@ -42,10 +51,7 @@ export function AccountSection(): ReactElement {
             danger
             name="deleteAccount"
             icon={UserX}
-            onConfirm={async () => {
-              const result = await dispatch(deleteAccount());
-              return result.ok ? null : t('settings.deleteAccount.error');
-            }}
+            onConfirm={requestAccountDeletion}
           />
         )}
         <ConfirmedActionRow
@@ -58,6 +64,9 @@ export function AccountSection(): ReactElement {
           }}
         />
       </ListGroup>
+      {hasSessionExpired && !user && (
+        <FieldError message={t('settings.deleteAccount.sessionExpired')} />
+      )}
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -21,6 +21,7 @@ interface ScreenProps {
   scrollable?: boolean;
   /** Extends the content container, which fills the height and spaces its children by 16. */
   contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function Screen({
   footer,
   scrollable = true,
   contentStyle,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -46,6 +48,7 @@ export function Screen({
         {header}
         {scrollable ? (
           <ScrollView
+            ref={scrollRef}
             alwaysBounceVertical={false}
             indicatorStyle="white"
             keyboardShouldPersistTaps="handled"

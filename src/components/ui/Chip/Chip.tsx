@@ -13,6 +13,8 @@ interface ChipProps {
   icon?: LucideIcon;
   iconTone?: TextTone;
   trailingIcon?: LucideIcon;
+  /** `compact` limits text scaling, for the ring and the header. `dark` is for a bright background. */
+  variant?: 'regular' | 'compact' | 'dark';
   /** Makes the chip a button. */
   onPress?: () => void;
   /** Replaces `label` for screen readers. */
@@ -25,14 +27,18 @@ export function Chip({
   icon,
   iconTone = 'accent',
   trailingIcon,
+  variant = 'regular',
   onPress,
   accessibilityLabel = label,
   accessibilityHint,
 }: ChipProps): ReactElement {
   const pill = (
-    <View style={styles.pill}>
+    <View style={[styles.pill, variant === 'dark' && styles.darkPill]}>
       {icon && <Icon icon={icon} size={sizes.iconSmall} tone={iconTone} />}
-      <AppText variant="bodyStrong" align="center" style={styles.label}>
+      <AppText
+        variant={variant === 'compact' ? 'compactStrong' : 'bodyStrong'}
+        align="center"
+        style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon icon={trailingIcon} size={sizes.iconSmall} />}

@@ -16,5 +16,6 @@ export const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.control,
   },
+  darkPill: {backgroundColor: colors.scrim},
   label: {flexShrink: 1},
 });

@@ -78,7 +78,7 @@ export function ProgressRing({
               strokeLinecap="round"
             />
           )}
-          {hasKnob && (
+          {hasKnob && fraction > 0 && (
             <>
               <Circle
                 cx={end.x}

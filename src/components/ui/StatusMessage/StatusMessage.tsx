@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {sizes} from '../../../theme/metrics';
+import {useIsShortScreen} from '../../layout/useIsShortScreen';
 import {AppText} from '../AppText/AppText';
 import {Icon} from '../Icon/Icon';
 import {Moon} from '../Moon/Moon';
@@ -23,17 +24,18 @@ export function StatusMessage({
   message,
   children,
 }: StatusMessageProps): ReactElement {
+  const isShort = useIsShortScreen();
   return (
-    <View style={styles.container}>
-      <View style={styles.artwork}>
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      <View style={[styles.artwork, isShort && styles.shortArtwork]}>
         {icon ? (
           <View style={styles.halo}>
-            <View style={styles.disc}>
+            <View style={[styles.disc, isShort && styles.shortDisc]}>
               <Icon icon={icon} size={sizes.iconLarge} tone="accent" />
             </View>
           </View>
         ) : (
-          <Moon size={88} />
+          <Moon size={isShort ? 56 : 88} />
         )}
       </View>
       <AppText
@@ -48,7 +50,11 @@ export function StatusMessage({
           {message}
         </AppText>
       ) : null}
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {children ? (
+        <View style={[styles.actions, isShort && styles.shortActions]}>
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }

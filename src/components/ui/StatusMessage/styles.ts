@@ -25,4 +25,8 @@ export const styles = StyleSheet.create({
   },
   text: {alignSelf: 'center', maxWidth: 300},
   actions: {gap: spacing.sm, marginTop: spacing.lg},
+  shortContainer: {gap: spacing.xs, paddingVertical: 0},
+  shortArtwork: {marginBottom: 0},
+  shortDisc: {padding: spacing.sm},
+  shortActions: {marginTop: spacing.xxs},
 });

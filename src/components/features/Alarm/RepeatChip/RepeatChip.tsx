@@ -18,5 +18,5 @@ export function RepeatChip({night}: {night: Night}): ReactElement {
   const next = nextRepeat
     ? t('alarm.again', {time: formatTime(nextRepeat)})
     : t('alarm.lastRepeat');
-  return <Chip icon={BellRing} label={`${ring} · ${next}`} />;
+  return <Chip variant="dark" icon={BellRing} label={`${ring} · ${next}`} />;
 }

@@ -5,18 +5,18 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
+import Svg, {Defs, Path, RadialGradient, Stop} from 'react-native-svg';
 import {colors} from '../../../../theme/colors';
 import {styles} from './styles';
 
-/** The height that the header and the instructions need; the outline takes the rest. */
-const RESERVED_HEIGHT = 370;
-const MAX_HEIGHT = 470;
-const OVAL_HEIGHT_RATIO = 0.76;
+const OVAL_HEIGHT_RATIO = 0.72;
 const OVAL_ASPECT_RATIO = 0.76;
+const LIGHT_WIDTH_RATIO = 0.52;
 const LIGHT_RAMP_MS = 2500;
 
 interface FaceOutlineProps {
+  /** Includes the light around the outline. */
+  height: number;
   /** The hold, from 0 to 1. */
   progress: number;
   /** Ramps the area around the outline up to a warm light. */
@@ -26,13 +26,13 @@ interface FaceOutlineProps {
 }
 
 export function FaceOutline({
+  height,
   progress,
   isLit,
   children,
 }: FaceOutlineProps): ReactElement {
   const gradientId = useId();
-  const {width, height: windowHeight} = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, windowHeight - RESERVED_HEIGHT);
+  const {width} = useWindowDimensions();
   const radiusY = (height * OVAL_HEIGHT_RATIO) / 2;
   const radiusX = radiusY * OVAL_ASPECT_RATIO;
 
@@ -67,12 +67,26 @@ export function FaceOutline({
       <Animated.View style={[StyleSheet.absoluteFill, lightStyle]}>
         <Svg width={width} height={height}>
           <Defs>
-            <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-              <Stop offset={0} stopColor={colors.warmLight} stopOpacity={0} />
-              <Stop offset={0.3} stopColor={colors.warmLight} />
-              <Stop offset={0.7} stopColor={colors.warmLight} />
+            <RadialGradient
+              id={gradientId}
+              gradientUnits="userSpaceOnUse"
+              cx={0}
+              cy={0}
+              r={1}
+              gradientTransform={`translate(${width / 2} ${height / 2}) scale(${height * LIGHT_WIDTH_RATIO} ${height / 2})`}>
+              <Stop offset={0.6} stopColor={colors.warmLight} />
+              <Stop
+                offset={0.78}
+                stopColor={colors.warmLight}
+                stopOpacity={0.55}
+              />
+              <Stop
+                offset={0.91}
+                stopColor={colors.warmLight}
+                stopOpacity={0.14}
+              />
               <Stop offset={1} stopColor={colors.warmLight} stopOpacity={0} />
-            </LinearGradient>
+            </RadialGradient>
           </Defs>
           <Path
             d={surroundPath}
@@ -82,12 +96,6 @@ export function FaceOutline({
         </Svg>
       </Animated.View>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-        <Path
-          d={getOvalPath(1)}
-          fill="none"
-          stroke={colors.darkRoom}
-          strokeWidth={14}
-        />
         <Path
           d={getOvalPath(1)}
           fill="none"

@@ -19,25 +19,25 @@ interface HomeRingProps {
   children: ReactNode;
 }
 
+export function getHomeRingSize(windowHeight: number): number {
+  return Math.max(
+    SIZE_RANGE.min,
+    Math.min(SIZE_RANGE.max, windowHeight * HEIGHT_RATIO),
+  );
+}
+
 export function HomeRing({
-  progress,
+  progress = 0,
   caption,
   headline,
   label,
   children,
 }: HomeRingProps): ReactElement {
   const {height} = useWindowDimensions();
-  const size = Math.max(
-    SIZE_RANGE.min,
-    Math.min(SIZE_RANGE.max, height * HEIGHT_RATIO),
-  );
   return (
-    <ProgressRing
-      size={size}
-      progress={progress ?? 0}
-      hasKnob={progress !== undefined}>
+    <ProgressRing hasKnob size={getHomeRingSize(height)} progress={progress}>
       <View accessible role="heading" aria-label={label} style={styles.texts}>
-        <AppText variant="ringCaption" tone="secondary" align="center">
+        <AppText variant="compact" tone="secondary" align="center">
           {caption}
         </AppText>
         {headline}

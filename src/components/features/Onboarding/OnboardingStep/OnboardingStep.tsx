@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Header} from '../../../layout/Header/Header';
 import {Screen} from '../../../layout/Screen/Screen';
+import {useIsShortScreen} from '../../../layout/useIsShortScreen';
 import {Button} from '../../../ui/Button/Button';
 import {Scene} from '../../../ui/Scene/Scene';
 import {styles} from './styles';
@@ -32,6 +33,7 @@ export function OnboardingStep({
   children,
 }: OnboardingStepProps): ReactElement {
   const {t} = useTranslation();
+  const isShort = useIsShortScreen();
   const dots = (
     <View
       accessible
@@ -48,9 +50,9 @@ export function OnboardingStep({
   );
   return (
     <Screen
-      background={<Scene horizon={0.8} darkness={0.7} />}
+      background={<Scene horizon={isShort ? 0.9 : 0.8} darkness={0.7} />}
       header={<Header onBack={onBack} right={dots} />}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, !isShort && styles.aboveHorizon]}
       footer={
         <>
           <Button label={actionLabel} loading={isBusy} onPress={onAction} />

@@ -3,7 +3,8 @@ import {colors} from '../../../../theme/colors';
 import {radii, spacing} from '../../../../theme/metrics';
 
 export const styles = StyleSheet.create({
-  content: {justifyContent: 'center', paddingBottom: '18%'},
+  content: {justifyContent: 'center'},
+  aboveHorizon: {paddingBottom: '18%'},
   dots: {flexDirection: 'row', gap: spacing.xs},
   dot: {
     width: spacing.xs,

@@ -5,7 +5,7 @@ import {radii, spacing} from '../../../../theme/metrics';
 export const styles = StyleSheet.create({
   field: {alignItems: 'center', gap: spacing.xs},
   time: {
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },

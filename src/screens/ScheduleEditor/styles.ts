@@ -1,0 +1,4 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme/metrics';
+
+export const styles = StyleSheet.create({content: {gap: spacing.lg}});
