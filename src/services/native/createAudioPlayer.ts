@@ -1,12 +1,14 @@
 import type {AudioPlayer, PlaybackEvent} from '../types';
+import type {connectTrackPlayer} from './trackPlayerConnection';
 
 type Player = Omit<AudioPlayer, 'onEvent'>;
 
 /** Evaluates react-native-track-player, which launch and headless tasks do not need. */
 function connectPlayer(emit: (event: PlaybackEvent) => void): Promise<Player> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const {connectTrackPlayer} = require('./trackPlayerConnection');
-  return connectTrackPlayer(emit);
+  const connection = require('./trackPlayerConnection');
+  const connect: typeof connectTrackPlayer = connection.connectTrackPlayer;
+  return connect(emit);
 }
 
 export function createAudioPlayer(): AudioPlayer {
