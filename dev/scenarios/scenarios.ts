@@ -1,5 +1,9 @@
 import {addDays} from '../../src/domain/localDate';
-import type {NightOverride, WindDownType} from '../../src/domain/types';
+import type {
+  NightOverride,
+  Settings,
+  WindDownType,
+} from '../../src/domain/types';
 import {
   buildHistory,
   buildLockSelection,
@@ -46,12 +50,14 @@ function defineOverrideScenario(
 function definePremiumAlarmScenario(
   label: string,
   windDown: WindDownType,
+  settings?: Partial<Settings>,
 ): Scenario {
   return {
     label,
     time: '22:36',
     buildState: today =>
       buildPremiumState(today, {
+        settings,
         inProgress: [buildRingingNight(today, {windDown})],
       }),
   };
@@ -84,6 +90,11 @@ export const SCENARIOS = {
           pause: {firstDate: today, lastDate: addDays(today, 6)},
         },
       }),
+  },
+  'bedtime-off': {
+    label: 'Free, bedtime turned off',
+    buildState: today =>
+      buildFreeState(today, {schedules: [buildSchedule({active: false})]}),
   },
   'broken-streak': {
     label: 'Free, last night missed',
@@ -137,8 +148,23 @@ export const SCENARIOS = {
     'muscleRelax',
   ),
   'ringing-sounds': definePremiumAlarmScenario(
-    'Premium, ringing: sounds',
+    'Premium, ringing: rain',
     'sounds',
+  ),
+  'ringing-ocean': definePremiumAlarmScenario(
+    'Premium, ringing: ocean',
+    'sounds',
+    {sleepSound: 'ocean'},
+  ),
+  'ringing-brown-noise': definePremiumAlarmScenario(
+    'Premium, ringing: brown noise',
+    'sounds',
+    {sleepSound: 'brownNoise'},
+  ),
+  'ringing-quiet': definePremiumAlarmScenario(
+    'Premium, ringing: quiet mode',
+    'breathing',
+    {quietMode: true},
   ),
   milestone: {
     label: 'Premium, new milestone',
@@ -196,6 +222,22 @@ export const SCENARIOS = {
       storage.rows.forEach((value, key) =>
         storage.rows.set(key, value.slice(0, -20)),
       );
+    },
+  },
+  'storage-newer-format': {
+    label: 'Storage is from a newer version',
+    buildState: buildFreeState,
+    preparePhone({storage}) {
+      storage.rows.forEach((_, key) =>
+        storage.rows.set(key, JSON.stringify({formatVersion: 99})),
+      );
+    },
+  },
+  'storage-full': {
+    label: 'Storage cannot be written',
+    buildState: buildFreeState,
+    preparePhone({storage}) {
+      storage.failsWrites = true;
     },
   },
   'scheduling-fails': {

@@ -1,3 +1,4 @@
+import {CODE_LIFETIME_MINUTES} from '../../src/domain/signIn';
 import {FAKE_SIGN_IN_CODE} from '../../test/fakes/createFakeAccount';
 import type {Tour} from './tour';
 
@@ -8,7 +9,7 @@ export const ACCOUNT_TOURS: Tour[] = [
   {
     name: 'sign-in',
     scenario: 'free',
-    async run({capture, page, tap}) {
+    async run({advanceSeconds, capture, page, tap}) {
       const emailField = page.getByRole('textbox', {name: 'E-mail address'});
       const codeField = page.getByRole('textbox', {name: 'Six-digit code'});
       await tap('Settings');
@@ -26,6 +27,12 @@ export const ACCOUNT_TOURS: Tour[] = [
       await page.evaluate(() => window.simulator.connectivity.setOffline(true));
       await codeField.fill(FAKE_SIGN_IN_CODE);
       await capture('unreachable');
+      await page.evaluate(() =>
+        window.simulator.connectivity.setOffline(false),
+      );
+      await advanceSeconds(CODE_LIFETIME_MINUTES * 60);
+      await tap('Sign in');
+      await capture('expired-code');
     },
   },
   {
@@ -44,7 +51,7 @@ export const ACCOUNT_TOURS: Tour[] = [
   {
     name: 'paywall',
     scenario: 'lapsed',
-    async run({advanceSeconds, capture, setStoreMode, tap}) {
+    async run({advanceSeconds, capture, page, setStoreMode, tap}) {
       await tap('Settings');
       await tap(PREMIUM_ROW);
       await capture('plans');
@@ -59,7 +66,15 @@ export const ACCOUNT_TOURS: Tour[] = [
       await tap(PURCHASE_BUTTON);
       await advanceSeconds(5);
       await capture('slow');
+      await page.evaluate(() =>
+        window.simulator.phone.account.setNetwork('offline'),
+      );
       await setStoreMode('succeed');
+      await capture('unverified');
+      await page.evaluate(() =>
+        window.simulator.phone.account.setNetwork('online'),
+      );
+      await tap('Try again');
       await capture('success');
     },
   },

@@ -2,7 +2,9 @@ import type {Page} from 'playwright-core';
 
 /** Outlasts the app's transitions, which run in real time while the phone's clock is paused. */
 const TRANSITION_MS = 500;
-const MAX_PAGE_COUNT = 4;
+const MAX_PAGE_COUNT = 5;
+/** A phone draws no keyboard focus ring. */
+const NO_FOCUS_RING = '* {outline: none !important}';
 
 /** Scrolls what the user would see scrolling. Returns false when that changed nothing. */
 function scrollScreen(page: Page, heightCount: number): Promise<boolean> {
@@ -27,7 +29,10 @@ export async function captureScreen(
   let pageNumber = 1;
   do {
     const suffix = pageNumber > 1 ? `.${pageNumber}` : '';
-    await page.screenshot({path: `${basePath}${suffix}.png`});
+    await page.screenshot({
+      path: `${basePath}${suffix}.png`,
+      style: NO_FOCUS_RING,
+    });
     pageNumber += 1;
   } while (pageNumber <= MAX_PAGE_COUNT && (await scrollScreen(page, 0.9)));
 }

@@ -1,5 +1,8 @@
 import type {Tour, TourContext} from './tour';
 
+/** The artwork moves to the current step in real time. */
+const ARTWORK_FADE_MS = 3000;
+
 async function passBedCheck(context: TourContext): Promise<void> {
   await context.tap('Get Into Bed');
   await context.getText('Bed check').waitFor();
@@ -65,17 +68,25 @@ export const NIGHT_TOURS: Tour[] = [
       await capture('no-permission');
     },
   },
-  ...(['body-scan', 'muscle-relax', 'sounds'] as const).map(
-    (windDown): Tour => ({
-      name: 'wind-down',
-      scenario: `ringing-${windDown}`,
-      async run(context) {
-        await passBedCheck(context);
-        await context.advanceSeconds(200);
-        await context.capture(windDown);
-      },
-    }),
-  ),
+  ...(
+    [
+      'body-scan',
+      'muscle-relax',
+      'sounds',
+      'ocean',
+      'brown-noise',
+      'quiet',
+    ] as const
+  ).map((windDown): Tour => ({
+    name: 'wind-down',
+    scenario: `ringing-${windDown}`,
+    async run(context) {
+      await passBedCheck(context);
+      await context.advanceSeconds(200);
+      await context.page.waitForTimeout(ARTWORK_FADE_MS);
+      await context.capture(windDown);
+    },
+  })),
   {
     name: 'wind-down',
     scenario: 'ringing',

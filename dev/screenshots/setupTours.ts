@@ -8,10 +8,13 @@ const LAUNCH_SCENARIOS: ScenarioName[] = [
   'moved',
   'skipped',
   'paused',
+  'bedtime-off',
   'permissions-denied',
   'premium-too-many-apps',
   'scheduling-fails',
   'storage-unreadable',
+  'storage-newer-format',
+  'storage-full',
 ];
 
 export const SETUP_TOURS: Tour[] = [
@@ -130,6 +133,29 @@ export const SETUP_TOURS: Tour[] = [
       await capture(scenario);
     },
   })),
+  {
+    name: 'schedules',
+    scenario: 'premium',
+    async run({capture, page, tap}) {
+      async function pickHour(hour: string): Promise<void> {
+        await tap(/^Bedtime, /);
+        await page
+          .getByRole('listbox', {name: 'Hour'})
+          .getByRole('option', {name: hour})
+          .click();
+        await tap('Done');
+      }
+      await tap('Settings');
+      await tap(/^Bedtimes/);
+      await tap('Add a bedtime');
+      await tap('Save');
+      await capture('overlap');
+      await pickHour('10');
+      await capture('daytime');
+      await pickHour('00');
+      await capture('after-midnight');
+    },
+  },
   {
     name: 'progress',
     scenario: 'broken-streak',

@@ -45,6 +45,9 @@ async function expectReachableAndUnclipped(control: Locator) {
   await control.evaluate(element => element.scrollIntoView({block: 'center'}));
   // A trial click fails when another element covers the control.
   await control.click({trial: true});
+  const {x, width} = await control.boundingBox();
+  expect(x).toBeGreaterThanOrEqual(0);
+  expect(x + width).toBeLessThanOrEqual(320);
   expect(await control.evaluate(findClippedWords)).toEqual([]);
 }
 

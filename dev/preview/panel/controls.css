@@ -89,7 +89,6 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  margin-bottom: 4px;
 }
 
 .clock time {
@@ -100,11 +99,6 @@
   white-space: nowrap;
 }
 
-.clock p {
-  text-align: right;
-}
-
-.clock p,
 .note,
 .entry :is(p, span) {
   color: var(--text-secondary);

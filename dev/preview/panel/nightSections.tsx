@@ -27,14 +27,13 @@ export function ClockSection({simulator}: SectionProps): ReactElement {
     <Section title="Clock">
       <div className="clock">
         <time>{simulator.formatTime(now)}</time>
-        <p>
-          {formatDate(now)}
-          <br />
-          {nextAlarm
-            ? `Next alarm ${formatDate(nextAlarm)}, ${simulator.formatTime(nextAlarm)}`
-            : 'No alarm is set'}
-        </p>
+        <p>{formatDate(now)}</p>
       </div>
+      <p className="note">
+        {nextAlarm
+          ? `Next alarm: ${formatDate(nextAlarm)}, ${simulator.formatTime(nextAlarm)}`
+          : 'No alarm is set'}
+      </p>
       <div className="actions">
         <button
           className="primary"
