@@ -95,9 +95,12 @@ async function captureTours(filter: string): Promise<void> {
     }
   }
 
-  await Promise.all(Array.from({length: availableParallelism()}, runWorker));
-  await browser.close();
-  await server.close();
+  try {
+    await Promise.all(Array.from({length: availableParallelism()}, runWorker));
+  } finally {
+    await browser.close();
+    await server.close();
+  }
 }
 
 captureTours(process.argv[2] ?? '').catch((error: Error) => {

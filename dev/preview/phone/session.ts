@@ -31,7 +31,7 @@ interface SavedSession {
   entitlement?: ServerEntitlement;
 }
 
-export interface Session {
+interface Session {
   phone: FakePhone;
   backend: PreviewOptions['backend'];
 }
