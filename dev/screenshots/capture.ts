@@ -67,7 +67,7 @@ async function captureTours(filter: string): Promise<void> {
     VARIANTS.map(variant => ({tour, variant})),
   );
   if (jobs.length === 0) {
-    const names = TOURS.map(tour => tour.name).join(', ');
+    const names = [...new Set(TOURS.map(tour => tour.name))].join(', ');
     throw new Error(
       `No tour name contains "${filter}". The names are ${names}.`,
     );
