@@ -1,21 +1,5 @@
 import {createInstance, type i18n} from 'i18next';
-import account from './en/account.json';
-import core from './en/core.json';
-import history from './en/history.json';
-import lock from './en/lock.json';
-import settings from './en/settings.json';
-import ui from './en/ui.json';
-import windDown from './en/windDown.json';
-
-const en = {
-  ...account,
-  ...core,
-  ...history,
-  ...lock,
-  ...settings,
-  ...ui,
-  ...windDown,
-};
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
