@@ -8,10 +8,10 @@ import {Button} from '../../components/ui/Button/Button';
 import {Scene} from '../../components/ui/Scene/Scene';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
 import {useAppDispatch} from '../../hooks/store';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useTimeout} from '../../hooks/useTimeout';
 import {dismissWindDown} from '../../redux/thunks/playback';
 import {HORIZON, styles} from './styles';
-import {useKeepAwake} from './useKeepAwake';
 
 const FADE_DURATION_MS = 30_000;
 

@@ -11,6 +11,7 @@ import {
   type WindDownScript,
 } from '../../domain/windDown/catalog';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {isSuspended, type PlaybackStatus} from '../../redux/slices/playback';
 import {
   finishWindDown,
@@ -20,7 +21,6 @@ import {
 import {GuidedStage} from './GuidedStage';
 import {SoundStage} from './SoundStage';
 import {HORIZON, styles} from './styles';
-import {useKeepAwake} from './useKeepAwake';
 
 const MIN_ARTWORK_SIZE = 180;
 const MAX_ARTWORK_SIZE = 350;
