@@ -9,7 +9,7 @@ const WIND_DOWN_TIMEOUT_MINUTES = 180;
 /** The time of a zone change is unknown; it is assumed to lie within this period. */
 const ZONE_CHANGE_PERIOD_MINUTES = 24 * 60;
 
-export interface AdvanceContext {
+interface AdvanceContext {
   now: IsoInstant;
   scheduleIds: string[];
   /** The night whose wind-down this process is playing. */

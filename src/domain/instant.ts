@@ -30,7 +30,7 @@ export function getMinutesUntil(instant: IsoInstant, now: Date): number {
   return Math.max(0, Math.ceil(getElapsedMinutes(now.toISOString(), instant)));
 }
 
-export interface DurationPart {
+interface DurationPart {
   unit: 'days' | 'hours' | 'minutes';
   count: number;
 }

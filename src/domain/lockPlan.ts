@@ -15,7 +15,7 @@ export const EMERGENCY_UNLOCK_WAIT_SECONDS = 60;
 /** iOS monitors at most this many activities. */
 const MAX_ACTIVITY_COUNT = 20;
 
-export interface LockPlan {
+interface LockPlan {
   /** Disjoint and in time order. */
   windows: LockWindow[];
   activities: LockActivity[];

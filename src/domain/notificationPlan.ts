@@ -17,7 +17,7 @@ export interface PlannedNotification {
   repeatIndex: number;
 }
 
-export interface NotificationPlanInput {
+interface NotificationPlanInput {
   /** The ringing night, if any, then the pending nights in time order. */
   nights: Night[];
   advanceNoticeMinutes: number;

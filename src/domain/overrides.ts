@@ -4,7 +4,7 @@ import {hasConflict} from './schedule';
 import type {IsoInstant, LocalDate, Night, NightOverride, Pause} from './types';
 
 export const SHIFT_MINUTES = {min: -120, max: 120, step: 15};
-export const MAX_PAUSE_DAY_COUNT = 90;
+const MAX_PAUSE_DAY_COUNT = 90;
 
 export type MoveError = 'tooFar' | 'inPast' | 'conflict';
 export type PauseError = 'endsInPast' | 'tooLong';
@@ -36,7 +36,7 @@ export function validatePause(pause: Pause): PauseError | null {
     : null;
 }
 
-export interface Move {
+interface Move {
   /** The schedule's own time on that night. */
   usualAt: IsoInstant;
   shiftMinutes: number;

@@ -13,7 +13,7 @@ import {
 
 const UNREADABLE_ROW_PREFIX = 'unreadable:';
 
-export interface RowStore {
+interface RowStore {
   read(): Promise<ParseResult>;
   /** Writes the rows that differ from the last successful read or write. */
   write(state: PersistedState): Promise<void>;

@@ -18,7 +18,7 @@ function getKeyOfId(id: string): string {
   return id.slice(0, id.lastIndexOf(ID_SEPARATOR));
 }
 
-export interface ApplyOptions {
+interface ApplyOptions {
   /** Re-arms pending notifications too: a listed id does not prove that an alarm is armed. */
   overwritesPending: boolean;
   /** Ids that were cancelled but that the system may still list. Updated in place. */

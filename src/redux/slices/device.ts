@@ -9,9 +9,7 @@ import type {
 export type StorageFailure = 'readFailed' | 'corrupt' | 'newerFormat';
 
 /** A kind is absent until its status has been read. */
-export type PermissionStatuses = Partial<
-  Record<PermissionKind, PermissionStatus>
->;
+type PermissionStatuses = Partial<Record<PermissionKind, PermissionStatus>>;
 
 interface DeviceState {
   /** The time of the latest reconcile, which runs whenever anything derived from it would change. */

@@ -2,7 +2,7 @@ import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {getNightOutcome} from '../../domain/night';
 import type {Night} from '../../domain/types';
 
-export interface NightsState {
+interface NightsState {
   /** The planned nights, as they were handed to the operating system. */
   upcoming: Night[];
   /** Nights in the `ringing`, `inBed` or `windingDown` state. */

@@ -1,7 +1,3 @@
-/**
- * The default environment resolves Sentry's ES module build, which Jest does not transform.
- * @jest-environment node
- */
 import * as Sentry from '@sentry/react-native';
 import {createCrashReporter} from './createCrashReporter';
 
@@ -20,9 +16,6 @@ const SECRETS = {
   code: '481516',
   spacedCode: '234 248',
 };
-
-// test/setup.ts expects this function of the default environment.
-globalThis.setProcessTimeZone = () => {};
 
 const fetchMock = jest.fn();
 globalThis.fetch = fetchMock;
