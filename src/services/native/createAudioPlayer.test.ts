@@ -206,6 +206,25 @@ describe('events', () => {
     expect(events).toEqual([expectedEvent]);
   });
 
+  it('omits the old position that iOS reports during a seek', async () => {
+    const {player, emit, events} = await createPlayingPlayer();
+    await player.resume(30);
+
+    await emit('playback-progress-updated', {position: 42});
+
+    expect(events).toEqual([]);
+  });
+
+  it('forwards progress again one second after a seek', async () => {
+    const {player, emit, events} = await createPlayingPlayer();
+    await player.resume(30);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    await emit('playback-progress-updated', {position: 31});
+
+    expect(events).toEqual([{type: 'progress', trackSeconds: 31}]);
+  });
+
   it('reports a pause with its position', async () => {
     const {emit, events, setNativeState} = await createPlayingPlayer();
     setNativeState('paused', 42);

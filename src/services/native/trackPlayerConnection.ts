@@ -12,6 +12,8 @@ type Emit = (event: PlaybackEvent) => void;
 
 const PROGRESS_INTERVAL_SECONDS = 1;
 const STALL_TIMEOUT_MS = 3000;
+/** On iOS `seekTo` resolves before the seek ends, and progress still reports the old position. */
+const SEEK_SETTLE_MS = 500;
 
 // Android ends the headless task, and with it every timer, when this promise settles.
 TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
@@ -53,10 +55,12 @@ async function reportIfPaused(emit: Emit): Promise<void> {
   }
 }
 
-function forwardEvents(emit: Emit): void {
-  TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({position}) =>
-    emit({type: 'progress', trackSeconds: position}),
-  );
+function forwardEvents(emit: Emit, isSeeking: () => boolean): void {
+  TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({position}) => {
+    if (!isSeeking()) {
+      emit({type: 'progress', trackSeconds: position});
+    }
+  });
   TrackPlayer.addEventListener(Event.PlaybackState, playback => {
     if (playback.state === State.Paused) {
       void reportIfPaused(emit);
@@ -111,13 +115,16 @@ export async function connectTrackPlayer(
       appKilledPlaybackBehavior: AppKilledPlaybackBehavior.PausePlayback,
     },
   });
-  forwardEvents(emit);
+  let lastSeekMs = -Infinity;
+  // The difference is negative after the system clock is set back.
+  forwardEvents(emit, () => Math.abs(Date.now() - lastSeekMs) < SEEK_SETTLE_MS);
   watchForStall(emit);
 
   return {
     play: playTrack,
     pause: TrackPlayer.pause,
     async resume(trackSeconds) {
+      lastSeekMs = Date.now();
       await TrackPlayer.seekTo(trackSeconds);
       await TrackPlayer.play();
     },
