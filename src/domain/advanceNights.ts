@@ -34,6 +34,35 @@ export function getDueNights(upcoming: Night[], now: IsoInstant): Night[] {
   );
 }
 
+function moveToCurrentZone(night: Night): Night {
+  const utcOffsetMinutes = getUtcOffsetMinutes(night.scheduledAt);
+  const shiftInstant = (instant: IsoInstant): IsoInstant =>
+    addMinutes(instant, night.utcOffsetMinutes - utcOffsetMinutes);
+  return {
+    ...night,
+    utcOffsetMinutes,
+    scheduledAt: shiftInstant(night.scheduledAt),
+    lockStart: night.lockStart && shiftInstant(night.lockStart),
+    lockEnd: night.lockEnd && shiftInstant(night.lockEnd),
+  };
+}
+
+/**
+ * Returns the night that was planned in another zone and would be ringing in this one.
+ * iOS delivers it at the local time, unless the zone change jumped over that time.
+ */
+export function findRezonedNight(
+  upcoming: Night[],
+  now: IsoInstant,
+): Night | undefined {
+  return upcoming
+    .filter(
+      night => night.state === 'pending' && isOutdatedByZoneChange(night, now),
+    )
+    .map(moveToCurrentZone)
+    .find(night => night.scheduledAt <= now && now < getRingTimeout(night));
+}
+
 function advanceAlarm(night: Night, context: AdvanceContext): Night | null {
   const {now, scheduleIds} = context;
   const alarmRepeats = getDueRepeatCount(night, now);

@@ -13,11 +13,15 @@ import type {LocalDate, Night} from '../domain/types';
 
 type NightTime = Pick<Night, 'date' | 'scheduledAt'>;
 
-const WEEKDAY_SETS = {
-  everyNight: '0123456',
-  weekdays: '12345',
-  weekends: '06',
-} as const;
+const WEEKDAY_SET_NAMES: Record<
+  string,
+  'everyNight' | 'weekdays' | 'workNights' | 'weekends'
+> = {
+  '0123456': 'everyNight',
+  '12345': 'weekdays',
+  '01234': 'workNights',
+  '06': 'weekends',
+};
 
 /** Returns the two largest units: "1 h 16 min", "2 days 3 h". */
 export function describeDuration(totalMinutes: number, t: TFunction): string {
@@ -67,11 +71,9 @@ export function describeDays(
   formatter: Formatter,
   t: TFunction,
 ): string {
-  const signature = [...days].sort().join('');
-  for (const name of ['everyNight', 'weekdays', 'weekends'] as const) {
-    if (WEEKDAY_SETS[name] === signature) {
-      return t(`night.days.${name}`);
-    }
+  const name = WEEKDAY_SET_NAMES[[...days].sort().join('')];
+  if (name) {
+    return t(`night.days.${name}`);
   }
   return formatter.weekdays
     .filter(weekday => days.includes(weekday))

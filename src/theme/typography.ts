@@ -38,10 +38,12 @@ const TABULAR: TextStyle = {fontVariant: ['tabular-nums']};
 export const typography = {
   /** The time on the alarm and in the editor. */
   clock: defineVariant(fonts.light, 80, 94, 1, {...TABULAR, letterSpacing: -3}),
+  /** "AM" or "PM" beside `clock` numerals. */
+  dayPeriod: defineVariant(fonts.light, 24, 30, 1, {letterSpacing: 0}),
   /** Numerals inside the ring. */
   display: defineVariant(fonts.light, 62, 72, 1.1, {letterSpacing: -2}),
   stat: defineVariant(fonts.light, 44, 52, 1.2, {letterSpacing: -1}),
-  /** The unit beside `clock` or `display` numerals, and the pacer's word. */
+  /** The unit beside `display` numerals, and the pacer's word. */
   unit: defineVariant(fonts.light, 30, 38, 1.2, {letterSpacing: 0}),
   brand: defineVariant(fonts.medium, 42, 50, 1.2, {letterSpacing: -1.2}),
   title: defineVariant(fonts.medium, 30, 36, 1.4, {letterSpacing: -0.6}),

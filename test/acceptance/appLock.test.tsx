@@ -7,6 +7,7 @@ import {
 import {getStoredState} from '../createTestPhone';
 import {renderApp} from '../renderApp';
 import {renderLockingApp} from '../renderLockingApp';
+import {setTimeZone} from '../timeZone';
 
 const SHIELD_TITLE = 'Bedtime — locked until 06:30';
 
@@ -110,6 +111,16 @@ it('keeps the lock when the authorization reads undetermined at launch', async (
   expect(app.phone.appLocker.getShieldTitle()).toBe(SHIELD_TITLE);
 });
 
+it('asks for access again when a backup restored the selection without it', async () => {
+  const app = await renderLockingApp();
+
+  app.phone.permissions.setStatus('screenTime', 'undetermined');
+  await app.launch();
+
+  expect(screen.getByText('Screen Time access is off.')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Apps will lock/)).toBeNull();
+});
+
 it('ends the lock at once when the schedule is deleted', async () => {
   const app = await renderRunningLock();
   await openEditor(app);
@@ -159,6 +170,15 @@ it('stops locking after a lapse with the app closed', async () => {
 
   expect(await getShieldTitleAt(app, '2027-01-13T01:00')).toBe(SHIELD_TITLE);
   expect(await getShieldTitleAt(app, '2027-01-13T23:00')).toBeNull();
+});
+
+it('leaves no shield up by day after travelling east with the app closed', async () => {
+  const app = await renderLockingApp();
+
+  app.kill();
+  setTimeZone('Europe/Berlin');
+
+  expect(await getShieldTitleAt(app, '2027-01-12T12:00')).toBeNull();
 });
 
 it('replaces the lock settings with a banner when access is denied', async () => {

@@ -83,6 +83,38 @@ it('does not count a bedtime that a zone change jumped over as missed', async ()
   expect(getStoredNights(app.phone)).toEqual([]);
 });
 
+describe('after the local bedtime of a new zone', () => {
+  /** Planned in London, then closed until 22:31 in Berlin. */
+  async function travelWithAppClosed() {
+    const app = await renderApp({now: '2027-02-10T09:00'});
+    await app.stayClosedUntil('2027-02-10T21:31Z');
+    setTimeZone('Europe/Berlin');
+    return app;
+  }
+
+  it('shows the alarm when the notification that rang is pressed', async () => {
+    const app = await travelWithAppClosed();
+    // iOS moves the pending ring to the local time.
+    const [ring] = app.phone.notifier.getPending();
+    const triggerAt = new Date('2027-02-10T21:31:01Z');
+    await app.phone.notifier.schedule({...ring, triggerAt});
+    await app.advanceTo(triggerAt);
+
+    await app.phone.notifier.press(ring.id);
+    await app.launch();
+
+    expect(screen.getByText('First ring · again at 22:35')).toBeOnTheScreen();
+  });
+
+  it('records no night when the app is opened without a notification', async () => {
+    const app = await travelWithAppClosed();
+
+    await app.launch();
+
+    expect(getStoredNights(app.phone)).toEqual([]);
+  });
+});
+
 describe('Friday with 00:30', () => {
   const schedule = {time: '00:30', days: [5]};
 
@@ -142,6 +174,21 @@ it('drops missed nights that lie in the future after the clock is corrected', as
 
   expect(getStoredNights(app.phone)).toEqual([]);
   expect(getPendingRings(app.phone)[0]).toBe('2027-01-11T22:30:00.000Z');
+});
+
+it('keeps a skip through a clock that was set a year ahead', async () => {
+  const app = await renderApp();
+  await app.press('Tonight, 22:30');
+  await app.press(/^Skip tonight/);
+  app.kill();
+  await app.phone.clock.setTime('2028-01-11T18:00');
+  await app.launch();
+  app.kill();
+
+  await app.phone.clock.setTime('2027-01-11T18:05');
+  await app.launch();
+
+  expect(getPendingRings(app.phone)[0]).toBe('2027-01-12T22:30:00.000Z');
 });
 
 it('finishes a night whose process died during the wind-down', async () => {

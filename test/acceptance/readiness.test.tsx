@@ -76,7 +76,7 @@ it('opens a system setting that would stop the alarm', async () => {
     platform: 'android',
     permissions: {alarmChannel: 'denied'},
   });
-  expect(screen.getByText("Your alarm can't ring")).toBeOnTheScreen();
+  expect(screen.getByText("Your alarm isn't ready")).toBeOnTheScreen();
 
   await app.press('Turn on');
 

@@ -10,6 +10,9 @@ const MINUTES_PER_DAY = 24 * 60;
 
 type TimeOfDay = LockActivity['start'];
 
+const ACTIVITY_EDGES = ['start', 'end'] as const;
+type ActivityEdge = (typeof ACTIVITY_EDGES)[number];
+
 export interface AppLockerCall {
   method: 'startActivity' | 'stopActivity';
   name: string;
@@ -74,42 +77,51 @@ export function createFakeAppLocker(
   let shieldTitle: string | null = null;
   let lastUpdateMs = clock.now().getTime();
 
-  function runMonitor(instantMs: number): void {
+  /** A start callback locks or unlocks; an end callback only unlocks. */
+  function runMonitor(edge: ActivityEdge, instantMs: number): void {
     const instant = new Date(instantMs + MONITOR_TOLERANCE_MS).toISOString();
-    shieldTitle =
-      windows.find(({startAt, endAt}) => startAt <= instant && instant < endAt)
-        ?.shieldTitle ?? null;
+    const window = windows.find(
+      ({startAt, endAt}) => startAt <= instant && instant < endAt,
+    );
+    if (edge === 'start' || !window) {
+      shieldTitle = window?.shieldTitle ?? null;
+    }
   }
 
   /**
-   * Runs the last activity callback since the previous call; it overrides the earlier ones.
+   * Runs the latest start and end callback of each activity since the previous call.
    * Callbacks are derived on demand, so they follow time zone and clock changes.
    */
-  function runDueCallback(): void {
+  function runDueCallbacks(): void {
     const now = clock.now();
-    const callbackMs = Math.max(
-      ...[...activities.values()]
-        .flatMap(({start, end}) => [start, end])
-        .map(time => getLastOccurrenceMs(time, now)),
-    );
-    if (callbackMs > lastUpdateMs) {
-      runMonitor(callbackMs);
-    }
+    [...activities.values()]
+      .flatMap(activity =>
+        ACTIVITY_EDGES.map(edge => ({
+          edge,
+          instantMs: getLastOccurrenceMs(activity[edge], now),
+        })),
+      )
+      .filter(({instantMs}) => instantMs > lastUpdateMs)
+      .sort((a, b) => a.instantMs - b.instantMs)
+      .forEach(({edge, instantMs}) => runMonitor(edge, instantMs));
     lastUpdateMs = now.getTime();
   }
 
   /** Applies `change` unless the platform has no Screen Time. */
   function applyChange(change: () => void): void {
     if (permissions.getStatusSync('screenTime') !== 'unsupported') {
-      runDueCallback();
+      runDueCallbacks();
       change();
     }
   }
 
   /** The system calls the monitor at once when a running activity is started or stopped. */
-  function runMonitorIfRunning(activity: LockActivity | undefined): void {
+  function runMonitorIfRunning(
+    edge: ActivityEdge,
+    activity: LockActivity | undefined,
+  ): void {
     if (activity && isRunning(activity, clock.now())) {
-      runMonitor(clock.now().getTime());
+      runMonitor(edge, clock.now().getTime());
     }
   }
 
@@ -135,12 +147,12 @@ export function createFakeAppLocker(
         const otherNames = [...activities.keys()].filter(key => key !== name);
         validateActivity(activity, otherNames);
         activities.set(name, activity);
-        runMonitorIfRunning(activity);
+        runMonitorIfRunning('start', activity);
       }),
     stopActivity: name =>
       applyChange(() => {
         appLocker.calls.push({method: 'stopActivity', name});
-        runMonitorIfRunning(activities.get(name));
+        runMonitorIfRunning('end', activities.get(name));
         activities.delete(name);
       }),
     lock: title =>
@@ -164,7 +176,7 @@ export function createFakeAppLocker(
       selection = value;
     },
     getShieldTitle() {
-      runDueCallback();
+      runDueCallbacks();
       const isShieldable =
         selection !== null && selection.appCount <= MAX_SHIELDED_APPS;
       return isAuthorized() && isShieldable ? shieldTitle : null;

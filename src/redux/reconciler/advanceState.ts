@@ -1,17 +1,19 @@
-import {advanceNight, getDueNights} from '../../domain/advanceNights';
-import {addDays} from '../../domain/localDate';
+import {
+  advanceNight,
+  findRezonedNight,
+  getDueNights,
+} from '../../domain/advanceNights';
 import {getTestAlarmTimeout} from '../../domain/testRun';
 import type {Night} from '../../domain/types';
 import {planUpcomingNights} from '../../domain/upcomingNights';
-import {selectNightDate} from '../selectors/device';
 import {
   selectPlanningInput,
   selectRecentNights,
   selectRingingNight,
 } from '../selectors/nights';
+import {rezonedNightChanged} from '../slices/alarm';
 import {deviceRead} from '../slices/device';
 import {nightsChanged, upcomingNightsPlanned} from '../slices/nights';
-import {overridesExpired} from '../slices/overrides';
 import {testAlarmEnded, testRunEnded} from '../slices/testRun';
 import {awardMilestones} from '../thunks/milestones';
 import {dismissWindDown} from '../thunks/playback';
@@ -26,6 +28,10 @@ const advanceNights = (): AppThunk => (dispatch, getState) => {
   };
   const recentNights = selectRecentNights(state);
   const dueNights = getDueNights(state.nights.upcoming, context.now);
+  const rezonedNight = findRezonedNight(state.nights.upcoming, context.now);
+  if (rezonedNight) {
+    dispatch(rezonedNightChanged(rezonedNight));
+  }
   const saved: Night[] = [];
   const removed: Night[] = [];
   for (const night of [...recentNights, ...dueNights]) {
@@ -50,10 +56,6 @@ const planNights = (): AppThunk => (dispatch, getState) => {
   // An equal plan keeps its identity, so nothing is rendered or written.
   if (JSON.stringify(upcoming) !== JSON.stringify(state.nights.upcoming)) {
     dispatch(upcomingNightsPlanned(upcoming));
-  }
-  const before = addDays(selectNightDate(state), -1);
-  if (state.overrides.items.some(override => override.date < before)) {
-    dispatch(overridesExpired({before}));
   }
 };
 

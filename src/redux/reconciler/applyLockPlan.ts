@@ -32,8 +32,9 @@ export const applyLockPlan =
         appLocker.stopActivity(name);
       }
     }
+    const isAuthorized = state.device.permissions.screenTime === 'granted';
     for (const activity of activities) {
-      if (!registeredNames.includes(activity.name)) {
+      if (isAuthorized && !registeredNames.includes(activity.name)) {
         await appLocker.startActivity(activity);
       }
     }

@@ -15,3 +15,7 @@ export const selectNightDate = createSelector(
   (now): LocalDate => getNightDate(new Date(now)),
   {memoize: lruMemoize},
 );
+
+export function selectIsStorageReady(state: RootState): boolean {
+  return state.device.storageStatus === 'ready';
+}

@@ -1,13 +1,14 @@
 import {isLockableSelection, MAX_LOCKED_APP_COUNT} from '../../domain/lockPlan';
 import type {RootState} from '../types';
 import {selectIsPremium} from './entitlement';
+import {isMissing} from './readiness';
 
 /** False on a platform without app locking, where no screen offers it. */
 export function selectIsLockSupported(state: RootState): boolean {
   return state.device.permissions.screenTime !== 'unsupported';
 }
 
-/** `undetermined` does not prevent locking: iOS can report it just after launch. */
+/** `undetermined` does not remove a lock: iOS can report it just after launch. */
 export function selectCanLock(state: RootState): boolean {
   return (
     selectIsLockSupported(state) &&
@@ -24,8 +25,7 @@ export function selectLockProblem(
     return null;
   }
   const {lockSelection} = state;
-  const status = state.device.permissions.screenTime;
-  if (status === 'denied' || (status === 'undetermined' && !lockSelection)) {
+  if (isMissing(state.device.permissions.screenTime)) {
     return 'noAccess';
   }
   return lockSelection && lockSelection.appCount > MAX_LOCKED_APP_COUNT

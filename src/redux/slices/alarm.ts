@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {IsoInstant} from '../../domain/types';
+import type {IsoInstant, Night} from '../../domain/types';
 import {foregroundChanged} from './device';
 
 interface AlarmState {
@@ -8,12 +8,15 @@ interface AlarmState {
   /** When a notification was last pressed, which stops its sound. */
   pressedAt: IsoInstant | null;
   silencedUntil: IsoInstant | null;
+  /** A night that a zone change removed from the plan. Only a pressed notification proves that it rang. */
+  rezonedNight: Night | null;
 }
 
 const initialState: AlarmState = {
   closedRingAt: null,
   pressedAt: null,
   silencedUntil: null,
+  rezonedNight: null,
 };
 
 export const alarmSlice = createSlice({
@@ -27,6 +30,9 @@ export const alarmSlice = createSlice({
       alarm.pressedAt = payload;
       alarm.closedRingAt = null;
     },
+    rezonedNightChanged(alarm, {payload}: PayloadAction<Night | null>) {
+      alarm.rezonedNight = payload;
+    },
     silenceChanged(alarm, {payload}: PayloadAction<IsoInstant | null>) {
       alarm.silencedUntil = payload;
     },
@@ -39,5 +45,9 @@ export const alarmSlice = createSlice({
     }),
 });
 
-export const {alarmClosed, notificationPressed, silenceChanged} =
-  alarmSlice.actions;
+export const {
+  alarmClosed,
+  notificationPressed,
+  rezonedNightChanged,
+  silenceChanged,
+} = alarmSlice.actions;

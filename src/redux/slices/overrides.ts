@@ -1,7 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {findOverride} from '../../domain/overrides';
-import type {LocalDate, NightOverride, Pause} from '../../domain/types';
+import type {NightOverride, Pause} from '../../domain/types';
 import {scheduleDeleted} from './schedules';
+
+/** Old overrides are dropped by count, not by date, so a wrong clock cannot remove a skip. */
+const MAX_OVERRIDE_COUNT = 30;
 
 interface OverridesState {
   items: NightOverride[];
@@ -20,7 +23,7 @@ export const overridesSlice = createSlice({
       if (override) {
         Object.assign(override, payload);
       } else {
-        state.items.push(payload);
+        state.items = [...state.items, payload].slice(-MAX_OVERRIDE_COUNT);
       }
     },
     shiftsCleared(state, {payload}: PayloadAction<{scheduleId: string}>) {
@@ -30,9 +33,7 @@ export const overridesSlice = createSlice({
         }
       }
     },
-    overridesExpired(state, {payload}: PayloadAction<{before: LocalDate}>) {
-      state.items = state.items.filter(({date}) => date >= payload.before);
-    },
+
     pauseChanged(state, {payload}: PayloadAction<Pause | null>) {
       state.pause = payload;
     },
@@ -43,5 +44,5 @@ export const overridesSlice = createSlice({
     }),
 });
 
-export const {nightOverridden, shiftsCleared, overridesExpired, pauseChanged} =
+export const {nightOverridden, shiftsCleared, pauseChanged} =
   overridesSlice.actions;

@@ -1,13 +1,19 @@
 import {SILENCE_DURATION_MS} from '../../domain/bedCheck';
 import {FREE_WIND_DOWN} from '../../domain/entitlement';
 import {addMilliseconds} from '../../domain/instant';
-import {checkInNight} from '../../domain/night';
+import {checkInNight, getRingTimeout} from '../../domain/night';
+import {hasConflict} from '../../domain/schedule';
 import {TEST_RING_DELAY_MS} from '../../domain/testRun';
 import type {CheckMethod} from '../../domain/types';
 import {advanceState} from '../reconciler/advanceState';
 import {selectIsTestRinging, selectLatestRing} from '../selectors/alarm';
-import {selectCheckInNight} from '../selectors/nights';
-import {alarmClosed, silenceChanged} from '../slices/alarm';
+import {selectCheckInNight, selectRecentNights} from '../selectors/nights';
+import {
+  alarmClosed,
+  notificationPressed,
+  rezonedNightChanged,
+  silenceChanged,
+} from '../slices/alarm';
 import {nightsChanged} from '../slices/nights';
 import {testAlarmEnded, testRunEnded, testRunStarted} from '../slices/testRun';
 import type {AppThunk} from '../types';
@@ -21,6 +27,22 @@ export const closeAlarm = (): AppThunk => (dispatch, getState) => {
     dispatch(testAlarmEnded());
   } else if (ringAt !== null) {
     dispatch(alarmClosed({ringAt}));
+  }
+};
+
+/** Reopens the alarm, including one that rang at the local time of a new zone. */
+export const handleNotificationPress = (): AppThunk => (dispatch, getState) => {
+  dispatch(advanceState());
+  const {alarm, device} = getState();
+  const night = alarm.rezonedNight;
+  dispatch(notificationPressed(device.now));
+  dispatch(rezonedNightChanged(null));
+  if (
+    night &&
+    device.now < getRingTimeout(night) &&
+    !selectRecentNights(getState()).some(other => hasConflict(other, night))
+  ) {
+    dispatch(nightsChanged({saved: [{...night, state: 'ringing'}]}));
   }
 };
 

@@ -1,6 +1,7 @@
-import {notificationPressed} from '../slices/alarm';
+import {selectIsStorageReady} from '../selectors/device';
 import {foregroundChanged, storageStatusChanged} from '../slices/device';
 import type {AppThunk} from '../types';
+import {handleNotificationPress} from './alarm';
 import {readPermissions, RECONCILED_PERMISSIONS} from './permissions';
 import {subscribeToPlayback} from './playback';
 
@@ -8,7 +9,7 @@ import {subscribeToPlayback} from './playback';
 export const refreshDevice =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {reconciler}) => {
-    if (getState().device.storageStatus === 'ready') {
+    if (selectIsStorageReady(getState())) {
       await Promise.all([
         reconciler.reconcileDevice(),
         dispatch(readPermissions(RECONCILED_PERMISSIONS)),
@@ -34,7 +35,7 @@ export const loadStoredData =
 /** Runs once per process, with or without a screen. */
 export const launchApp =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, {clock, lifecycle, notifier}) => {
+  (dispatch, getState, {lifecycle, notifier}) => {
     dispatch(foregroundChanged(lifecycle.isForeground()));
     dispatch(subscribeToPlayback());
     const loading = dispatch(loadStoredData());
@@ -45,8 +46,8 @@ export const launchApp =
     });
     notifier.onEvent(async event => {
       await loading;
-      if (event.type === 'pressed') {
-        dispatch(notificationPressed(clock.now().toISOString()));
+      if (event.type === 'pressed' && selectIsStorageReady(getState())) {
+        dispatch(handleNotificationPress());
       }
       await dispatch(refreshDevice());
     });

@@ -11,6 +11,7 @@ import {Section} from '../../components/layout/Section/Section';
 import {Button} from '../../components/ui/Button/Button';
 import {ListGroup} from '../../components/ui/ListGroup/ListGroup';
 import {ListRow} from '../../components/ui/ListRow/ListRow';
+import {RowLayout} from '../../components/ui/RowLayout/RowLayout';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
 import {ALARM_PERMISSIONS, type AlarmPermission} from '../../domain/types';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
@@ -43,11 +44,11 @@ export function AlarmReadiness({
       title: t(`permission.${kind}.name`),
     };
     return isMissing(permissions[kind]) ? (
-      <ListRow
+      <RowLayout
         {...row}
         key={kind}
         subtitle={t(`permission.${kind}.problem`)}
-        accessory={
+        detail={
           <Button
             size="small"
             label={t('common.turnOn')}

@@ -100,7 +100,7 @@ export function CameraCheck({
           />
         )}
       </FaceOutline>
-      <View style={styles.instructions}>
+      <View style={[styles.instructions, isShort && styles.hintFirst]}>
         {!isShort && <PostureChips verdict={progress.hint} />}
         <AppText
           role="heading"

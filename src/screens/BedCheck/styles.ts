@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
   manualContent: {paddingBottom: '20%'},
   cameraContent: {justifyContent: 'space-between', gap: 0, paddingTop: 0},
   instructions: {alignItems: 'center', gap: spacing.sm},
+  hintFirst: {flexDirection: 'column-reverse', gap: spacing.xxs},
   prompt: {maxWidth: 240},
   privacy: {
     flexDirection: 'row',

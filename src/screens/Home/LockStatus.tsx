@@ -7,6 +7,7 @@ import {Chip} from '../../components/ui/Chip/Chip';
 import {useAppSelector} from '../../hooks/store';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFormatter} from '../../i18n/FormatterContext';
+import {selectLockProblem} from '../../redux/selectors/lockAccess';
 import {
   selectLockedUntil,
   selectNextLockEnd,
@@ -19,7 +20,8 @@ export function LockStatus(): ReactElement | null {
   const {formatTime} = useFormatter();
   const isLocked = useAppSelector(selectLockedUntil) !== null;
   const lockEnd = useAppSelector(selectNextLockEnd);
-  if (lockEnd === null) {
+  const lockProblem = useAppSelector(selectLockProblem);
+  if (lockEnd === null || lockProblem !== null) {
     return null;
   }
   return (

@@ -36,13 +36,17 @@ const ICONS = {
 type Status = keyof typeof ICONS;
 
 function selectStatus(state: RootState): Status {
+  const problem = selectLockProblem(state);
+  if (problem !== null) {
+    return problem;
+  }
   if (selectLockedUntil(state) !== null) {
     return 'locked';
   }
   if (!selectIsPremium(state)) {
     return 'needsPremium';
   }
-  return selectLockProblem(state) ?? (state.lockSelection ? 'chosen' : 'empty');
+  return state.lockSelection ? 'chosen' : 'empty';
 }
 
 export function LockedApps({

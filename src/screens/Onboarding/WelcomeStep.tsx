@@ -23,7 +23,7 @@ export function WelcomeStep({onNext}: {onNext: () => void}): ReactElement {
         <AppText role="heading" variant="brand" align="center">
           {t('common.appName')}
         </AppText>
-        <AppText variant="lead" align="center">
+        <AppText variant="lead" align="center" style={styles.tagline}>
           {t('onboarding.tagline')}
         </AppText>
         <AppText

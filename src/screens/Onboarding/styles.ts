@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   lake: {flexGrow: 2, justifyContent: 'flex-end', gap: spacing.xs},
+  tagline: {maxWidth: 230, alignSelf: 'center'},
   disclaimer: {marginVertical: spacing.sm},
   bedtimeMessage: {marginBottom: spacing.md},
 });

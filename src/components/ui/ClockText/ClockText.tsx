@@ -8,9 +8,9 @@ export function ClockText({time}: {time: string}): ReactElement {
   const [prefix, digits, suffix] = time.split(DIGITS_PATTERN);
   return (
     <AppText variant="clock" align="center">
-      {prefix ? <AppText variant="unit">{prefix}</AppText> : null}
+      {prefix ? <AppText variant="dayPeriod">{prefix}</AppText> : null}
       {digits}
-      {suffix ? <AppText variant="unit">{suffix}</AppText> : null}
+      {suffix ? <AppText variant="dayPeriod">{suffix}</AppText> : null}
     </AppText>
   );
 }
