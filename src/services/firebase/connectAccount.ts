@@ -34,6 +34,14 @@ async function captureResult<Value>(
   }
 }
 
+/**
+ * Given only a region, the SDK expects `new URL(region)` to throw. React Native's `URL`
+ * accepts it, and the SDK then sends every call to a URL without a host.
+ */
+function getFunctionsOrigin({projectId}: FirebaseOptions): string {
+  return `https://us-central1-${projectId}.cloudfunctions.net`;
+}
+
 /** Initializes the default Firebase app. Call it once per process. */
 export function connectAccount(
   firebaseOptions: FirebaseOptions,
@@ -43,7 +51,7 @@ export function connectAccount(
   const app = initializeApp(firebaseOptions);
   const auth = initializeAuth(app, {persistence});
   const firestore = getFirestore(app);
-  const functions = getFunctions(app);
+  const functions = getFunctions(app, getFunctionsOrigin(firebaseOptions));
   configureClients?.({auth, firestore, functions});
 
   async function callFunction(name: string, data?: object): Promise<unknown> {
