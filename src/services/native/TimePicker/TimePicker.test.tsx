@@ -1,4 +1,5 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Modal, Platform} from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import {TimePicker} from './TimePicker';
 
@@ -8,7 +9,10 @@ jest.mock('@react-native-community/datetimepicker', () => 'SystemPicker');
 const VALUE = new Date('2027-01-15T22:30:00Z');
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 function renderPicker(changes = {}) {
   const props = {
@@ -44,14 +48,43 @@ it('limits a date picker to the range', () => {
   expect(systemPicker.props).toMatchObject({mode: 'date', ...range});
 });
 
-it('confirms the picked value', () => {
+it('confirms the picked value when iOS has dismissed the picker', () => {
   const {systemPicker, onConfirm} = renderPicker();
   const pickedValue = new Date('2027-01-15T23:15:00Z');
 
   fireEvent(systemPicker, 'change', {type: 'set'}, pickedValue);
   fireEvent.press(screen.getByRole('button', {name: 'Done'}));
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
 
   expect(onConfirm).toHaveBeenCalledWith(pickedValue);
+});
+
+it('hides the picker on iOS before it confirms', () => {
+  const {onConfirm} = renderPicker();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Done'}));
+  act(() => jest.runAllTimers());
+
+  expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+  expect(onConfirm).not.toHaveBeenCalled();
+});
+
+it('ignores a cancellation while a confirmed picker slides out', () => {
+  const {onCancel} = renderPicker();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Done'}));
+  fireEvent.press(screen.getByRole('button', {name: 'Not now'}));
+
+  expect(onCancel).not.toHaveBeenCalled();
+});
+
+it('confirms at once on Android, which has no dismissal event', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const {onConfirm} = renderPicker();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Done'}));
+
+  expect(onConfirm).toHaveBeenCalledWith(VALUE);
 });
 
 it('reports a cancellation', () => {
