@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {FaceOutline} from '../../components/features/BedCheck/FaceOutline/FaceOutline';
 import {PostureChips} from '../../components/features/BedCheck/PostureChips/PostureChips';
+import {ButtonRow} from '../../components/layout/ButtonRow/ButtonRow';
 import {Header} from '../../components/layout/Header/Header';
 import {Screen} from '../../components/layout/Screen/Screen';
 import {useIsShortScreen} from '../../components/layout/useIsShortScreen';
@@ -61,22 +62,20 @@ export function CameraCheck({
   useEffect(() => screenReader.announce(hint), [hint, screenReader]);
 
   const footer = (hasTimedOut || isScreenReaderEnabled) && (
-    <View style={styles.actions}>
+    <ButtonRow>
       {hasTimedOut && (
         <Button
           variant="secondary"
           label={t('common.tryAgain')}
           onPress={onRetry}
-          style={styles.action}
         />
       )}
       <Button
         variant="accent"
         label={t('bedCheck.confirm')}
         onPress={() => onPass('manual')}
-        style={styles.action}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (

@@ -17,6 +17,4 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   privacyText: {flexShrink: 1},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-  action: {flexGrow: 1, flexShrink: 1},
 });

@@ -2,7 +2,7 @@ import Bed from 'lucide-react-native/icons/bed';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ButtonRow} from '../../components/layout/ButtonRow/ButtonRow';
 import {Button} from '../../components/ui/Button/Button';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -10,7 +10,6 @@ import {useOpenBedCheck} from '../../hooks/useOpenBedCheck';
 import type {HomeStatus} from '../../redux/selectors/home';
 import {selectCheckInNight} from '../../redux/selectors/nights';
 import {startTestRun} from '../../redux/thunks/alarm';
-import {styles} from './styles';
 
 export function HomeAction({
   statusKind,
@@ -49,23 +48,21 @@ export function HomeAction({
       );
     default:
       return (
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             variant="secondary"
             icon={canCheckIn ? undefined : Play}
             label={t(canCheckIn ? 'testRun.name' : 'testRun.start')}
             onPress={() => dispatch(startTestRun())}
-            style={styles.action}
           />
           {canCheckIn && (
             <Button
               variant="accent"
               label={t('home.goToBedNow')}
               onPress={openBedCheck}
-              style={styles.action}
             />
           )}
-        </View>
+        </ButtonRow>
       );
   }
 }

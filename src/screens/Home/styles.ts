@@ -9,6 +9,4 @@ export const styles = StyleSheet.create({
   // At the bottom of the hero, on the lake.
   note: {alignItems: 'center', marginTop: 'auto', marginBottom: spacing.xxs},
   lockStatus: {alignItems: 'center'},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-  action: {flexGrow: 1, flexShrink: 1},
 });

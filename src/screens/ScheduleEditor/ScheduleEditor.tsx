@@ -53,6 +53,7 @@ export function ScheduleEditor({
   );
 
   function changeDraft(changes: Partial<ScheduleDraft>): void {
+    haptics.trigger('selection');
     setDraft({...draft, ...changes});
     setErrors({});
   }

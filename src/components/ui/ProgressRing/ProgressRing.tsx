@@ -2,6 +2,7 @@ import {useId, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {colors, gradients} from '../../../theme/colors';
+import {getArcPath, getEllipsePoint} from './ellipse';
 import {styles} from './styles';
 
 const KNOB_RADIUS = 10;
@@ -30,20 +31,13 @@ export function ProgressRing({
   const center = size / 2;
   const margin = hasKnob ? KNOB_HALO_RADIUS : strokeWidth / 2;
   const radius = center - margin;
-
-  function getPoint(turns: number): {x: number; y: number} {
-    const angle = 2 * Math.PI * turns;
-    return {
-      x: center + radius * Math.sin(angle),
-      y: center - radius * Math.cos(angle),
-    };
-  }
-
-  const middle = getPoint(fraction / 2);
-  const end = getPoint(fraction);
-  // Two arcs, because one arc cannot describe a full circle.
-  const arc = `A${radius} ${radius} 0 0 1`;
-  const path = `M${center} ${margin}${arc} ${middle.x} ${middle.y}${arc} ${end.x} ${end.y}`;
+  const circle = {
+    centerX: center,
+    centerY: center,
+    radiusX: radius,
+    radiusY: radius,
+  };
+  const end = getEllipsePoint(circle, fraction);
 
   return (
     <View style={[styles.ring, {width: size, height: size, padding: margin}]}>
@@ -71,7 +65,7 @@ export function ProgressRing({
           />
           {fraction > 0 && (
             <Path
-              d={path}
+              d={getArcPath(circle, fraction)}
               fill="none"
               stroke={`url(#${gradientId})`}
               strokeWidth={strokeWidth}

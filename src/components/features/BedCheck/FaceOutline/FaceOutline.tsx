@@ -7,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, {Defs, Path, RadialGradient, Stop} from 'react-native-svg';
 import {colors} from '../../../../theme/colors';
+import {getArcPath} from '../../../ui/ProgressRing/ellipse';
 import {styles} from './styles';
 
 const OVAL_HEIGHT_RATIO = 0.72;
@@ -35,18 +36,8 @@ export function FaceOutline({
   const {width} = useWindowDimensions();
   const radiusY = (height * OVAL_HEIGHT_RATIO) / 2;
   const radiusX = radiusY * OVAL_ASPECT_RATIO;
-
-  /** Returns the path of the oval, clockwise from the top through `fraction` of a turn. */
-  function getOvalPath(fraction: number): string {
-    const [start, middle, end] = [0, fraction / 2, fraction].map(turns => {
-      const x = width / 2 + radiusX * Math.sin(2 * Math.PI * turns);
-      const y = height / 2 - radiusY * Math.cos(2 * Math.PI * turns);
-      return `${x.toFixed(2)} ${y.toFixed(2)}`;
-    });
-    const arc = `A${radiusX} ${radiusY} 0 0 1`;
-    return `M${start}${arc} ${middle}${arc} ${end}`;
-  }
-  const surroundPath = `M0 0H${width}V${height}H0Z${getOvalPath(1)}Z`;
+  const oval = {centerX: width / 2, centerY: height / 2, radiusX, radiusY};
+  const surroundPath = `M0 0H${width}V${height}H0Z${getArcPath(oval, 1)}Z`;
 
   // A sudden bright screen would dazzle, so the ramp also runs with Reduce Motion.
   const lightStyle = useAnimatedStyle(() => ({
@@ -97,14 +88,14 @@ export function FaceOutline({
       </Animated.View>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Path
-          d={getOvalPath(1)}
+          d={getArcPath(oval, 1)}
           fill="none"
           stroke={colors.outline}
           strokeWidth={3}
         />
         {progress > 0 && (
           <Path
-            d={getOvalPath(Math.min(1, progress))}
+            d={getArcPath(oval, Math.min(1, progress))}
             fill="none"
             stroke={colors.accent}
             strokeWidth={6}

@@ -47,7 +47,7 @@ export function describeNight(
       facts.push(t(`history.night.checkMethod.${night.checkMethod}`));
     }
     if (night.windDown) {
-      facts.push(t(`history.night.windDown.${night.windDown}`));
+      facts.push(t(`windDown.shortName.${night.windDown}`));
     }
   }
 
