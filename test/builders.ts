@@ -1,5 +1,6 @@
 import {addMinutes, getUtcOffsetMinutes} from '../src/domain/instant';
 import {addDays, getNightInstant} from '../src/domain/localDate';
+import {getNightYear} from '../src/domain/night';
 import {DEFAULT_DRAFT} from '../src/domain/scheduleForm';
 import type {
   Entitlement,
@@ -118,7 +119,7 @@ export function buildPersistedState({
   const initialState = pickPersistedState(getInitialState());
   const recordedByYear: Record<string, Night[]> = {};
   for (const night of history) {
-    (recordedByYear[night.date.slice(0, 4)] ??= []).push(night);
+    (recordedByYear[getNightYear(night)] ??= []).push(night);
   }
   return {
     ...initialState,

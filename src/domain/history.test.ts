@@ -65,3 +65,11 @@ describe('getDateOutcome', () => {
     expect(getDateOutcome(nights, date)).toBe('missed');
   });
 });
+
+it("does not count paused nights towards a free user's 7", () => {
+  const nights = buildHistory(17, '2027-01-17', index =>
+    index >= 10 ? {state: 'paused'} : {},
+  ).reverse();
+
+  expect(getVisibleHistory(nights, false).hiddenCount).toBe(3);
+});

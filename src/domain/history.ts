@@ -29,12 +29,22 @@ export interface Trend {
   medianLateMinutes: number | null;
 }
 
+/** Paused nights do not count, so a holiday does not hide every real night. */
+function listFreeNights(nights: Night[]): Night[] {
+  let nightCount = 0;
+  const endIndex = nights.findIndex(night => {
+    nightCount += night.state === 'paused' ? 0 : 1;
+    return nightCount > FREE_NIGHT_COUNT;
+  });
+  return endIndex === -1 ? nights : nights.slice(0, endIndex);
+}
+
 /** `nights` is newest first. */
 export function getVisibleHistory(
   nights: Night[],
   isPremium: boolean,
 ): VisibleHistory {
-  const visibleNights = isPremium ? nights : nights.slice(0, FREE_NIGHT_COUNT);
+  const visibleNights = isPremium ? nights : listFreeNights(nights);
   return {
     nights: visibleNights,
     hiddenCount: nights.length - visibleNights.length,

@@ -43,3 +43,11 @@ it('ends the activity after the repeated hour when the lock ends in its second o
     {end: {hour: 2, minute: 0}},
   ]);
 });
+
+it('makes an activity at least 15 minutes long on the wall clock', () => {
+  const nights = [buildLockedNight('2027-10-31T00:50Z', '2027-10-31T01:20Z')];
+
+  expect(buildLockPlan(nights, NOW).activities).toMatchObject([
+    {name: 'lock-0150-0205'},
+  ]);
+});

@@ -12,8 +12,9 @@ import type {
 export const MAX_LOCKED_APP_COUNT = 50;
 export const EMERGENCY_UNLOCK_WAIT_SECONDS = 60;
 
-/** iOS monitors at most this many activities. */
+// The limits of iOS on monitored activities.
 const MAX_ACTIVITY_COUNT = 20;
+const MIN_ACTIVITY_MINUTES = 15;
 
 interface LockPlan {
   /** Disjoint and in time order. */
@@ -62,16 +63,27 @@ function mergeWindows(windows: LockWindow[]): LockWindow[] {
   return merged;
 }
 
-/**
- * Returns the earliest instant from `endAt` on whose wall time occurs for the first time.
- * When clocks go back, a callback for a repeated time fires at its first occurrence,
- * which would leave the shield up until the next night.
- */
-function getActivityEnd(endAt: IsoInstant): Date {
-  let end = new Date(endAt);
+/** When clocks go back, a callback for a repeated time fires only at its first occurrence. */
+function isRepeatedWallTime(instant: Date): boolean {
+  const firstOccurrence = toInstant(
+    getLocalDate(instant),
+    getWallTime(instant),
+  );
+  return instant.getTime() - firstOccurrence.getTime() >= MINUTE_MS;
+}
+
+function getWallMinutesBetween(start: Date, end: Date): number {
+  const offsetChange = start.getTimezoneOffset() - end.getTimezoneOffset();
+  return (end.getTime() - start.getTime()) / MINUTE_MS + offsetChange;
+}
+
+/** Returns the first instant from the end of `window` on at which iOS can end an activity. */
+function getActivityEnd(window: LockWindow): Date {
+  const start = new Date(window.startAt);
+  let end = new Date(window.endAt);
   while (
-    toInstant(getLocalDate(end), getWallTime(end)).getTime() + MINUTE_MS <=
-    end.getTime()
+    isRepeatedWallTime(end) ||
+    getWallMinutesBetween(start, end) < MIN_ACTIVITY_MINUTES
   ) {
     end = new Date(end.getTime() + MINUTE_MS);
   }
@@ -80,7 +92,7 @@ function getActivityEnd(endAt: IsoInstant): Date {
 
 function toActivity(window: LockWindow): LockActivity {
   const start = new Date(window.startAt);
-  const end = getActivityEnd(window.endAt);
+  const end = getActivityEnd(window);
   return {
     name: `lock-${getWallTime(start)}-${getWallTime(end)}`.replaceAll(':', ''),
     start: {hour: start.getHours(), minute: start.getMinutes()},

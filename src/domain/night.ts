@@ -22,6 +22,10 @@ export function getNightOutcome(night: Night): NightOutcome {
   }
 }
 
+export function getNightYear(night: Night): string {
+  return night.date.slice(0, 4);
+}
+
 export function getRingTimeout(night: Night): IsoInstant {
   return addMinutes(night.scheduledAt, RING_TIMEOUT_MINUTES);
 }

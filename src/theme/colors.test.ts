@@ -66,6 +66,11 @@ describe('text contrast', () => {
     ['textSecondary', 'screens', screens],
     ['textSecondary', 'cards', cards],
     ['textSecondary', 'selected cards', selectedCards],
+    [
+      'textSecondary',
+      'cards over the horizon',
+      [[dusk.glow, colors.sceneCard]],
+    ],
     ['textError', 'screens', screens],
     ['textError', 'cards', cards],
     ['accent', 'screens', screens],

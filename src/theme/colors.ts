@@ -27,6 +27,8 @@ export const colors = {
   accentBorder: 'rgba(255, 215, 154, 0.35)',
   /** Behind text that stands on the horizon's glow. */
   scrim: 'rgba(3, 5, 13, 0.45)',
+  /** A card that can scroll over the horizon's glow. */
+  sceneCard: 'rgba(22, 52, 68, 0.92)',
   backdrop: 'rgba(3, 5, 13, 0.72)',
 } as const;
 

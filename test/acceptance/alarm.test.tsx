@@ -161,3 +161,9 @@ it('shows over the Android lock screen only until the alarm is closed', async ()
 
   expect(app.phone.display.isShownWhenLocked).toBe(false);
 });
+
+it('plays the tone at once when notifications are off', async () => {
+  const app = await renderRingingApp({permissions: {notifications: 'denied'}});
+
+  expect(app.phone.audioPlayer.getState().isPlaying).toBe(true);
+});

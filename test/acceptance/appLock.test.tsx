@@ -232,6 +232,19 @@ describe('the emergency unlock', () => {
     expect(app.phone.appLocker.getShieldTitle()).toBe(SHIELD_TITLE);
   });
 
+  it('completes beneath an alarm that repeats every minute', async () => {
+    const schedules = [buildSchedule({snoozeMinutes: 1})];
+    const app = await renderLockingApp({schedules, now: '2027-01-11T22:29'});
+    await app.advanceTo('2027-01-11T22:30:30');
+    await app.press('Close');
+    await app.press('Apps locked until 06:30');
+
+    await app.press('Start the 60-second wait');
+    await app.advanceBy(60_000);
+
+    expect(app.phone.appLocker.getShieldTitle()).toBeNull();
+  });
+
   it('is noted in History and keeps the streak', async () => {
     const app = await startWait();
     await app.advanceBy(60_000);

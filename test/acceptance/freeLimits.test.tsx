@@ -180,3 +180,29 @@ describe('a free user reaches the paywall', () => {
     expectPaywall();
   });
 });
+
+it('says on Home that a lapse silenced a schedule, until the user has looked', async () => {
+  const app = await renderLapsedSubscriber();
+  expect(
+    screen.getByText('Only one of your bedtimes rings.'),
+  ).toBeOnTheScreen();
+
+  await app.press('Choose');
+  await app.press('Back');
+
+  expect(screen.queryByText('Only one of your bedtimes rings.')).toBeNull();
+});
+
+it('rings another schedule after a lapse when the earlier free choice was turned off', async () => {
+  const state = buildPersistedState({
+    schedules,
+    entitlement: buildEntitlement({expiresAt: '2027-01-04T19:00:00.000Z'}),
+    settings: {freeScheduleId: schedules[0].id},
+  });
+  const app = await renderApp({state});
+  await openSchedules(app);
+
+  await app.press('Ring at 22:30', 'switch');
+
+  expect(getPendingRings(app.phone)[0]).toBe(SECOND_RING);
+});

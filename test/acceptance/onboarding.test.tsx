@@ -98,3 +98,18 @@ it('check 1: shows the empty states of Home and History', async () => {
     screen.getByText('Your first night will appear here'),
   ).toBeOnTheScreen();
 });
+
+it('shows an alarm that rings before onboarding is finished', async () => {
+  const app = await renderFreshInstall();
+  await app.press('Get started');
+  await app.press('Set Bedtime');
+  await app.press('Allow notifications');
+  await app.moveToBackground();
+  await app.advanceTo('2027-01-11T22:31');
+
+  await app.moveToForeground();
+
+  expect(
+    screen.getByRole('heading', {name: "It's time for bed"}),
+  ).toBeOnTheScreen();
+});

@@ -68,3 +68,15 @@ it('gives way to the real alarm', async () => {
 
   expect(screen.getByText('First ring · again at 22:35')).toBeOnTheScreen();
 });
+
+it('closes its bed check on timing out, so that the real night stays open', async () => {
+  const app = await ringTestAlarm({now: '2027-01-11T20:00'});
+  await app.press('Get Into Bed');
+  await app.moveToBackground();
+  await app.advanceBy(11 * 60_000);
+
+  await app.moveToForeground();
+  await app.passBedCheck();
+
+  expect(getStoredNights(app.phone)).toEqual([]);
+});

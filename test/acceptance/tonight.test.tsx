@@ -153,6 +153,18 @@ describe('skipping tonight', () => {
     expect(app.phone.appLocker.getShieldTitle()).toBeNull();
   });
 
+  it('covers both bedtimes of one night', async () => {
+    const schedules = [
+      buildSchedule(),
+      buildSchedule({id: 'b', time: '02:00'}),
+    ];
+    const app = await renderLockingApp({schedules});
+
+    await skipTonight(app);
+
+    expect(getPendingRings(app.phone)[0]).toBe('2027-01-12T22:30:00.000Z');
+  });
+
   it('is recorded and neutral for the streak', async () => {
     const app = await renderLockingApp();
 

@@ -108,13 +108,14 @@ const userSteps = [
     model.schedules = model.schedules.slice(0, -1);
   }),
   defineAppStep('toggleSkip', noValue, ({store, model}) => {
-    const [night] = store.getState().nights.upcoming;
+    const {upcoming} = store.getState().nights;
+    const [night] = upcoming;
     if (night) {
-      const wasSkipped = model.skippedIds.delete(night.id);
-      if (!wasSkipped) {
-        model.skippedIds.add(night.id);
+      const isSkipped = !model.skippedIds.has(night.id);
+      for (const {id} of upcoming.filter(({date}) => date === night.date)) {
+        model.skippedIds[isSkipped ? 'add' : 'delete'](id);
       }
-      store.dispatch(setNightSkipped(night, !wasSkipped));
+      store.dispatch(setNightSkipped(night, isSkipped));
     }
   }),
   defineAppStep(

@@ -36,3 +36,15 @@ it('refuses a year row of a newer format', () => {
 
   expect(parseRows([...rows, newerRow])).toEqual({status: 'newerFormat'});
 });
+
+it('prefers the year row when a failed write left a night in both rows', () => {
+  const [night] = fixture['bedward:main'].nights.inProgress;
+  const yearRow = [
+    'bedward:nights:2027',
+    JSON.stringify({formatVersion: 1, nights: [{...night, state: 'done'}]}),
+  ];
+
+  const {state} = parseRows([...rows, yearRow]);
+
+  expect(state.nights.inProgress).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import {getNightYear} from '../../domain/night';
 import type {Night} from '../../domain/types';
 import {getInitialState, type RootState} from '../rootReducer';
 import {mainRowSchema, versionedRowSchema, yearRowSchema} from './rowSchemas';
@@ -86,10 +87,17 @@ export function parseRows(rows: Row[]): ParseResult {
     }
   }
 
-  return corruptRows.length > 0
-    ? {status: 'corrupt', corruptRows}
-    : {
-        status: 'parsed',
-        state: {...main, nights: {...main.nights, recordedByYear}},
-      };
+  if (corruptRows.length > 0) {
+    return {status: 'corrupt', corruptRows};
+  }
+
+  // If only the year row of a write succeeded, the main row holds a stale copy of a resolved night.
+  const isUnrecorded = (night: Night): boolean =>
+    !recordedByYear[getNightYear(night)]?.some(({id}) => id === night.id);
+  const nights = {
+    upcoming: main.nights.upcoming.filter(isUnrecorded),
+    inProgress: main.nights.inProgress.filter(isUnrecorded),
+    recordedByYear,
+  };
+  return {status: 'parsed', state: {...main, nights}};
 }

@@ -14,6 +14,7 @@ import {
 import {rezonedNightChanged} from '../slices/alarm';
 import {deviceRead} from '../slices/device';
 import {nightsChanged, upcomingNightsPlanned} from '../slices/nights';
+import {settingsChanged} from '../slices/settings';
 import {testAlarmEnded, testRunEnded} from '../slices/testRun';
 import {awardMilestones} from '../thunks/milestones';
 import {dismissWindDown} from '../thunks/playback';
@@ -88,6 +89,13 @@ const advanceWindDown = (): AppThunk => (dispatch, getState) => {
   }
 };
 
+/** An alarm that rings during an abandoned onboarding must reach the screen. */
+const advanceOnboarding = (): AppThunk => (dispatch, getState) => {
+  if (selectRingingNight(getState())) {
+    dispatch(settingsChanged({onboarded: true}));
+  }
+};
+
 /** Brings the state up to the clock. Synchronous and idempotent; it schedules nothing. */
 export const advanceState =
   (): AppThunk =>
@@ -100,6 +108,7 @@ export const advanceState =
     );
     dispatch(advanceNights());
     dispatch(planNights());
+    dispatch(advanceOnboarding());
     dispatch(advanceTestRun());
     dispatch(advanceWindDown());
     dispatch(awardMilestones());

@@ -25,9 +25,6 @@ export function selectLatestRing(state: RootState): IsoInstant | null {
 }
 
 export function selectNightPhase(state: RootState): NightPhase {
-  if (!state.settings.onboarded) {
-    return 'idle';
-  }
   if (state.playback.session) {
     return 'windDown';
   }
@@ -35,5 +32,8 @@ export function selectNightPhase(state: RootState): NightPhase {
   if (latestRing !== null && latestRing !== state.alarm.closedRingAt) {
     return 'alarm';
   }
-  return selectCheckInNight(state) ? 'checkInAvailable' : 'idle';
+  // The Bed Check of a test run that timed out must not check in the real night.
+  return selectCheckInNight(state) && state.testRun === null
+    ? 'checkInAvailable'
+    : 'idle';
 }

@@ -1,7 +1,7 @@
 import {isLockableSelection, MAX_LOCKED_APP_COUNT} from '../../domain/lockPlan';
+import {isMissing} from '../../domain/permission';
 import type {RootState} from '../types';
 import {selectIsPremium} from './entitlement';
-import {isMissing} from './readiness';
 
 /** False on a platform without app locking, where no screen offers it. */
 export function selectIsLockSupported(state: RootState): boolean {

@@ -1,4 +1,5 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {getNextNightStart} from '../../domain/localDate';
 import {buildLockPlan, containsInstant} from '../../domain/lockPlan';
 import {
   buildNotificationPlan,
@@ -43,11 +44,9 @@ export function selectLockedUntil(state: RootState): IsoInstant | null {
     : null;
 }
 
-/** The end of the running lock, or of the lock that starts with the coming bedtime. */
+/** The end of the running lock, or of one that starts later in the current night. */
 export function selectNextLockEnd(state: RootState): IsoInstant | null {
   const [window] = selectLockPlan(state).windows;
-  const nextBedtime = state.nights.upcoming[0]?.scheduledAt;
-  return window && (!nextBedtime || window.startAt <= nextBedtime)
-    ? window.endAt
-    : null;
+  const nextNightStart = getNextNightStart(new Date(state.device.now));
+  return window && window.startAt < nextNightStart ? window.endAt : null;
 }

@@ -1,19 +1,11 @@
+import {isMissing, OPTIONAL_PERMISSIONS} from '../../domain/permission';
 import {
   ALARM_PERMISSIONS,
   type AlarmPermission,
-  type PermissionStatus,
+  type Night,
 } from '../../domain/types';
 import type {RootState} from '../types';
-
-/** Without these the alarm still rings, but less reliably or less visibly. */
-const OPTIONAL_PERMISSIONS: AlarmPermission[] = [
-  'fullScreenAlarm',
-  'batteryExemption',
-];
-
-export function isMissing(status: PermissionStatus | undefined): boolean {
-  return status === 'denied' || status === 'undetermined';
-}
+import {selectRingingNight} from './nights';
 
 /** The most severe missing permission that stops the alarm from ringing on time. */
 export function selectBlockingPermission(
@@ -26,6 +18,11 @@ export function selectBlockingPermission(
   );
 }
 
+/** The last night for which an alarm is set. */
+export function selectLastAlarmNight(state: RootState): Night | undefined {
+  return state.nights.upcoming.at(-1) ?? selectRingingNight(state);
+}
+
 export function selectAlarmReadiness(
   state: RootState,
 ): 'blocked' | 'failed' | 'unscheduled' | 'ready' {
@@ -35,5 +32,5 @@ export function selectAlarmReadiness(
   if (state.device.hasSchedulingFailure) {
     return 'failed';
   }
-  return state.nights.upcoming.length > 0 ? 'ready' : 'unscheduled';
+  return selectLastAlarmNight(state) ? 'ready' : 'unscheduled';
 }

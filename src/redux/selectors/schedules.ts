@@ -26,3 +26,12 @@ export function selectCanAddSchedule(state: RootState): boolean {
     : FREE_SCHEDULE_COUNT;
   return state.schedules.length < limit;
 }
+
+/** True after a lapse has silenced a schedule, until the user has chosen the one that rings. */
+export function selectNeedsScheduleChoice(state: RootState): boolean {
+  const enabledCount = state.schedules.filter(({active}) => active).length;
+  return (
+    state.settings.freeScheduleId === null &&
+    enabledCount > selectActiveSchedules(state).length
+  );
+}

@@ -1,5 +1,5 @@
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
-import {getNightOutcome} from '../../domain/night';
+import {getNightOutcome, getNightYear} from '../../domain/night';
 import type {Night} from '../../domain/types';
 
 interface NightsState {
@@ -16,10 +16,6 @@ const initialState: NightsState = {
   inProgress: [],
   recordedByYear: {},
 };
-
-function getYear(night: Night): string {
-  return night.date.slice(0, 4);
-}
 
 function withoutNight(nights: Night[], night: Night): Night[] {
   return nights.some(({id}) => id === night.id)
@@ -45,7 +41,7 @@ function replaceYear(
 }
 
 function removeNight(state: NightsState, night: Night): NightsState {
-  const recorded = state.recordedByYear[getYear(night)] ?? [];
+  const recorded = state.recordedByYear[getNightYear(night)] ?? [];
   const remaining = withoutNight(recorded, night);
   const next = {
     ...state,
@@ -54,7 +50,7 @@ function removeNight(state: NightsState, night: Night): NightsState {
   };
   return remaining === recorded
     ? next
-    : replaceYear(next, getYear(night), remaining);
+    : replaceYear(next, getNightYear(night), remaining);
 }
 
 function saveNight(previous: NightsState, night: Night): NightsState {
@@ -62,8 +58,12 @@ function saveNight(previous: NightsState, night: Night): NightsState {
   if (getNightOutcome(night) === 'unresolved') {
     return {...state, inProgress: insertInTimeOrder(state.inProgress, night)};
   }
-  const recorded = state.recordedByYear[getYear(night)] ?? [];
-  return replaceYear(state, getYear(night), insertInTimeOrder(recorded, night));
+  const recorded = state.recordedByYear[getNightYear(night)] ?? [];
+  return replaceYear(
+    state,
+    getNightYear(night),
+    insertInTimeOrder(recorded, night),
+  );
 }
 
 function updateNightInProgress(

@@ -1,17 +1,22 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {buildHistory, buildPersistedState} from '../../../test/builders';
+import {
+  buildEntitlement,
+  buildHistory,
+  buildPersistedState,
+} from '../../../test/builders';
 import {rootReducer} from '../rootReducer';
 import {selectUncelebratedMilestone} from '../selectors/progress';
 import {awardMilestones, markMilestonesCelebrated} from './milestones';
 
 const NOW = '2027-01-11T08:00:00.000Z';
 
-function createStoreWithStreak(streak) {
+function createStoreWithStreak(streak, entitlement = buildEntitlement()) {
   const clock = {now: () => new Date(NOW)};
   return configureStore({
     reducer: rootReducer,
     preloadedState: buildPersistedState({
       history: buildHistory(streak, '2027-01-10'),
+      entitlement,
     }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -31,6 +36,14 @@ describe('awardMilestones', () => {
     expect(store.getState().milestones).toEqual([
       {id: 'streak3', kind: 'streak3', earnedAt: NOW, celebrated: false},
     ]);
+  });
+
+  it('leaves nothing to celebrate for a free user', () => {
+    const store = createStoreWithStreak(3, null);
+
+    store.dispatch(awardMilestones());
+
+    expect(selectUncelebratedMilestone(store.getState())).toBeNull();
   });
 
   it('dispatches nothing when every reached milestone is recorded', () => {

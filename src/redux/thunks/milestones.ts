@@ -1,4 +1,5 @@
 import {getReachedMilestoneKinds} from '../../domain/streak';
+import {selectIsPremium} from '../selectors/entitlement';
 import {selectMilestones, selectProgressSummary} from '../selectors/progress';
 import {milestonesCelebrated, milestonesEarned} from '../slices/milestones';
 import type {AppThunk} from '../types';
@@ -12,6 +13,10 @@ export function awardMilestones(): AppThunk<void> {
     ).filter(kind => !milestones.some(milestone => milestone.kind === kind));
     if (kinds.length > 0) {
       dispatch(milestonesEarned({kinds, earnedAt: clock.now().toISOString()}));
+      // A free user's milestones are locked, and would be stale news after an upgrade.
+      if (!selectIsPremium(getState())) {
+        dispatch(milestonesCelebrated());
+      }
     }
   };
 }

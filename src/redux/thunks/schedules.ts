@@ -29,7 +29,10 @@ export const saveSchedule =
     if (Object.keys(errors).length > 0) {
       return errors;
     }
-    if (existing && existing.time !== draft.time) {
+    if (!existing) {
+      // After the next lapse the user chooses again, among all schedules.
+      dispatch(settingsChanged({freeScheduleId: null}));
+    } else if (existing.time !== draft.time) {
       dispatch(shiftsCleared({scheduleId: existing.id}));
     }
     dispatch(
@@ -43,12 +46,11 @@ export const saveSchedule =
     return errors;
   };
 
-/** For a free user, the toggled schedule becomes the one schedule that can ring. */
+/** For a free user, the toggled schedule becomes the one that can ring. A premium user's toggle clears that choice. */
 export const toggleSchedule =
   (schedule: Schedule, active: boolean): AppThunk =>
   (dispatch, getState) => {
-    if (!selectIsPremium(getState())) {
-      dispatch(settingsChanged({freeScheduleId: schedule.id}));
-    }
+    const freeScheduleId = selectIsPremium(getState()) ? null : schedule.id;
+    dispatch(settingsChanged({freeScheduleId}));
     dispatch(scheduleSaved({...schedule, active}));
   };

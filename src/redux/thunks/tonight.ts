@@ -48,10 +48,17 @@ export const moveNight =
     return error;
   };
 
+/** Applies to every bedtime that is still ahead on the night of `date`. */
 export const setNightSkipped =
-  ({date, scheduleId}: Night, skipped: boolean): AppThunk =>
-  dispatch => {
-    dispatch(nightOverridden({date, scheduleId, skipped}));
+  ({date}: Night, skipped: boolean): AppThunk =>
+  (dispatch, getState) => {
+    for (const night of getState().nights.upcoming) {
+      if (night.date === date) {
+        dispatch(
+          nightOverridden({date, scheduleId: night.scheduleId, skipped}),
+        );
+      }
+    }
   };
 
 /** Pauses every schedule from the current night through the night dated `lastDate`. */

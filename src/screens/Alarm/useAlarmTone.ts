@@ -4,6 +4,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useIsActive} from '../../hooks/useIsActive';
 import {useServices} from '../../hooks/useServices';
 import {selectLatestRing} from '../../redux/selectors/alarm';
+import {selectBlockingPermission} from '../../redux/selectors/readiness';
 import {playAlarmTone, stopAlarmTone} from '../../redux/thunks/playback';
 
 /** The longest time for which a notification plays its own tone. */
@@ -16,6 +17,7 @@ export function useAlarmTone(): void {
   const isActive = useIsActive();
   const ringAt = useAppSelector(selectLatestRing);
   const pressedAt = useAppSelector(state => state.alarm.pressedAt);
+  const isBlocked = useAppSelector(selectBlockingPermission) !== undefined;
   const {alarmSound, quietMode} = useAppSelector(state => state.settings);
 
   useEffect(() => {
@@ -23,9 +25,10 @@ export function useAlarmTone(): void {
       return;
     }
     const wasPressed = pressedAt !== null && pressedAt >= ringAt;
-    const delayMs = wasPressed
-      ? 0
-      : Date.parse(ringAt) + NOTIFICATION_TONE_MS - clock.now().getTime();
+    const delayMs =
+      wasPressed || isBlocked
+        ? 0
+        : Date.parse(ringAt) + NOTIFICATION_TONE_MS - clock.now().getTime();
     const cancelTimer = clock.setTimer(
       () => dispatch(playAlarmTone({sound: alarmSound, isLooping: true})),
       Math.max(0, delayMs),
@@ -34,5 +37,14 @@ export function useAlarmTone(): void {
       cancelTimer();
       dispatch(stopAlarmTone());
     };
-  }, [alarmSound, clock, dispatch, isActive, pressedAt, quietMode, ringAt]);
+  }, [
+    alarmSound,
+    clock,
+    dispatch,
+    isActive,
+    isBlocked,
+    pressedAt,
+    quietMode,
+    ringAt,
+  ]);
 }

@@ -13,13 +13,17 @@ import {ListGroup} from '../../components/ui/ListGroup/ListGroup';
 import {ListRow} from '../../components/ui/ListRow/ListRow';
 import {RowLayout} from '../../components/ui/RowLayout/RowLayout';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
+import {isMissing} from '../../domain/permission';
 import {ALARM_PERMISSIONS, type AlarmPermission} from '../../domain/types';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
 import {useFormatter} from '../../i18n/FormatterContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectRingingNight} from '../../redux/selectors/nights';
-import {isMissing, selectAlarmReadiness} from '../../redux/selectors/readiness';
+import {
+  selectAlarmReadiness,
+  selectLastAlarmNight,
+} from '../../redux/selectors/readiness';
 import {startTestRun} from '../../redux/thunks/alarm';
 import {
   openPermissionSettings,
@@ -35,7 +39,7 @@ export function AlarmReadiness({
   const {formatDate} = useFormatter();
   const readiness = useAppSelector(selectAlarmReadiness);
   const permissions = useAppSelector(state => state.device.permissions);
-  const lastNight = useAppSelector(state => state.nights.upcoming.at(-1));
+  const lastNight = useAppSelector(selectLastAlarmNight);
   const isRinging = useAppSelector(selectRingingNight) !== undefined;
 
   function renderPermission(kind: AlarmPermission): ReactElement {

@@ -9,7 +9,7 @@ import {Scene} from '../../components/ui/Scene/Scene';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
 import {EMERGENCY_UNLOCK_WAIT_SECONDS} from '../../domain/lockPlan';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useIsActive} from '../../hooks/useIsActive';
+
 import {useServices} from '../../hooks/useServices';
 import {useFormatter} from '../../i18n/FormatterContext';
 import type {ScreenProps} from '../../navigation/routes';
@@ -26,15 +26,15 @@ export function EmergencyUnlock({
   const {haptics, screenReader} = useServices();
   const {formatTime} = useFormatter();
   const lockedUntil = useAppSelector(selectLockedUntil);
-  const isActive = useIsActive();
+  const isForeground = useAppSelector(state => state.device.isForeground);
   const [isWaiting, setIsWaiting] = useState(false);
 
-  // The wait counts only on screen.
+  // Leaving the app stops the wait. An alarm repeat that covers the screen does not.
   useEffect(() => {
-    if (!isActive) {
+    if (!isForeground) {
       setIsWaiting(false);
     }
-  }, [isActive]);
+  }, [isForeground]);
 
   const unlockApps = useCallback(() => {
     dispatch(unlockForEmergency());

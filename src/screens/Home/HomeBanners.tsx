@@ -1,19 +1,23 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PermissionBanner} from '../../components/features/PermissionBanner/PermissionBanner';
 import {Banner} from '../../components/ui/Banner/Banner';
+import {isMissing} from '../../domain/permission';
 import type {PermissionKind} from '../../domain/types';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCameraPermission} from '../../hooks/useCameraPermission';
 import {selectLockProblem} from '../../redux/selectors/lockAccess';
+import {selectBlockingPermission} from '../../redux/selectors/readiness';
 import {
-  isMissing,
-  selectBlockingPermission,
-} from '../../redux/selectors/readiness';
+  selectActiveSchedules,
+  selectNeedsScheduleChoice,
+} from '../../redux/selectors/schedules';
+import {settingsChanged} from '../../redux/slices/settings';
 import {refreshDevice} from '../../redux/thunks/launch';
 import {requestPermission} from '../../redux/thunks/permissions';
 
@@ -34,6 +38,14 @@ export function HomeBanners(): ReactElement {
     label: t('common.retry'),
     onPress: () => void dispatch(refreshDevice()),
   };
+
+  const needsScheduleChoice = useAppSelector(selectNeedsScheduleChoice);
+  const [ringingSchedule] = useAppSelector(selectActiveSchedules);
+
+  function reviewSchedules(): void {
+    dispatch(settingsChanged({freeScheduleId: ringingSchedule?.id ?? null}));
+    navigation.navigate('Schedules');
+  }
 
   return (
     <>
@@ -60,6 +72,14 @@ export function HomeBanners(): ReactElement {
           title={t('home.writeFailure.title')}
           message={t('home.writeFailure.message')}
           action={retryAction}
+        />
+      )}
+      {needsScheduleChoice && (
+        <Banner
+          icon={CalendarOff}
+          title={t('home.lapse.title')}
+          message={t('home.lapse.message')}
+          action={{label: t('home.lapse.action'), onPress: reviewSchedules}}
         />
       )}
       {isMissing(cameraStatus) && (

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactElement, ReactNode} from 'react';
@@ -10,6 +11,7 @@ import {Chip} from '../../components/ui/Chip/Chip';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
 import type {Night} from '../../domain/types';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {describeNight} from '../../i18n/describeTime';
 import {useFormatter} from '../../i18n/FormatterContext';
 import {selectNightDate} from '../../redux/selectors/device';
@@ -41,6 +43,7 @@ function WordRing(props: {
 export function HomeHero({status}: {status: HomeStatus}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const formatter = useFormatter();
   const nightDate = useAppSelector(selectNightDate);
   const pendingNight = useAppSelector(selectPendingNight);
@@ -48,12 +51,17 @@ export function HomeHero({status}: {status: HomeStatus}): ReactElement {
     describeNight(night, nightDate, formatter, t);
 
   const nextAlarm = pendingNight && (
-    <AppText variant="subtitle" align="center" style={styles.note}>
-      {t('home.nextAlarm', {
-        night: getName(pendingNight),
-        time: formatter.formatTime(pendingNight.scheduledAt),
-      })}
-    </AppText>
+    <View style={styles.note}>
+      <Chip
+        variant="dark"
+        label={t('home.nextAlarm', {
+          night: getName(pendingNight),
+          time: formatter.formatTime(pendingNight.scheduledAt),
+        })}
+        trailingIcon={ChevronRight}
+        onPress={() => navigation.navigate('Schedules')}
+      />
+    </View>
   );
 
   switch (status.kind) {

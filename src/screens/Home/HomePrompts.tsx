@@ -6,8 +6,9 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsActive} from '../../hooks/useIsActive';
 import {useServices} from '../../hooks/useServices';
 import {selectLatestRing} from '../../redux/selectors/alarm';
-import {selectIsPremium} from '../../redux/selectors/entitlement';
+
 import {selectUncelebratedMilestone} from '../../redux/selectors/progress';
+import {selectBlockingPermission} from '../../redux/selectors/readiness';
 import {testRunEnded} from '../../redux/slices/testRun';
 import {markMilestonesCelebrated} from '../../redux/thunks/milestones';
 
@@ -23,7 +24,7 @@ export function HomePrompts(): ReactElement | null {
   );
   const testRun = useAppSelector(state => state.testRun);
   const isQuiet = useAppSelector(state => state.settings.quietMode);
-  const isPremium = useAppSelector(selectIsPremium);
+  const blockingPermission = useAppSelector(selectBlockingPermission);
   const milestone = useAppSelector(selectUncelebratedMilestone);
 
   if (!isActive || isNightUnderWay) {
@@ -35,6 +36,7 @@ export function HomePrompts(): ReactElement | null {
         isAlarmOver={testRun.isAlarmOver}
         isQuiet={isQuiet}
         platform={platform}
+        blockingPermission={blockingPermission}
         onOpenReadiness={() => {
           dispatch(testRunEnded());
           navigation.navigate('AlarmReadiness');
@@ -43,8 +45,7 @@ export function HomePrompts(): ReactElement | null {
       />
     );
   }
-  // A free user's milestones are recorded, but locked.
-  return isPremium && milestone ? (
+  return milestone ? (
     <MilestoneSheet
       kind={milestone}
       onClose={() => dispatch(markMilestonesCelebrated())}

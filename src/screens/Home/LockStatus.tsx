@@ -27,6 +27,7 @@ export function LockStatus(): ReactElement | null {
   return (
     <View style={styles.lockStatus}>
       <Chip
+        variant="dark"
         icon={Lock}
         iconTone={isLocked ? 'accent' : 'secondary'}
         trailingIcon={ChevronRight}

@@ -32,6 +32,7 @@ function UndoMove({night, shiftMinutes}: NextBedtimeProps): ReactElement {
   return (
     <View style={styles.note}>
       <Chip
+        variant="dark"
         icon={Undo2}
         label={t('home.undoMove', {time})}
         onPress={() => setError(dispatch(moveNight(night, 0)))}

@@ -26,13 +26,14 @@ export function TonightWindDown(): ReactElement | null {
   }
 
   const type = night.windDown;
+  const title = t(
+    night.date > nightDate ? 'home.nextWindDown' : 'windDown.sheet.title',
+  );
   return (
     <>
       <WindDownCard
         type={type}
-        caption={t(
-          night.date > nightDate ? 'home.nextWindDown' : 'windDown.sheet.title',
-        )}
+        caption={title}
         summary={t('home.windDownSummary', {
           name:
             type === 'sounds'
@@ -44,6 +45,7 @@ export function TonightWindDown(): ReactElement | null {
       />
       <WindDownSheet
         isOpen={sheet.isOpen}
+        title={title}
         selected={type}
         isPremium={isPremium}
         settings={settings}

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {ScreenFade} from '../../components/features/WindDown/ScreenFade/ScreenFade';
@@ -9,6 +9,7 @@ import {Scene} from '../../components/ui/Scene/Scene';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
 import {useAppDispatch} from '../../hooks/store';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
+import {useServices} from '../../hooks/useServices';
 import {useTimeout} from '../../hooks/useTimeout';
 import {dismissWindDown} from '../../redux/thunks/playback';
 import {HORIZON, styles} from './styles';
@@ -22,7 +23,13 @@ export function GoodNight(): ReactElement {
   const [hasFade, setHasFade] = useState(true);
   const hasFadeElapsed = useTimeout(FADE_DURATION_MS);
 
+  const {screenReader} = useServices();
+
   useKeepAwake(hasFade && !hasFadeElapsed);
+  useEffect(
+    () => screenReader.announce(t('windDown.goodNight.title')),
+    [screenReader, t],
+  );
 
   return (
     <View style={styles.fill}>

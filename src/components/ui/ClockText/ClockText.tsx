@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {AppText} from '../AppText/AppText';
+import {styles} from './styles';
 
 const DIGITS_PATTERN = /(\d{1,2}[:.]\d{2})/;
 
@@ -8,7 +9,11 @@ export function ClockText({time}: {time: string}): ReactElement {
   const [prefix, digits, suffix] = time.split(DIGITS_PATTERN);
   return (
     <AppText variant="clock" align="center">
-      {prefix ? <AppText variant="dayPeriod">{prefix}</AppText> : null}
+      {prefix ? (
+        <AppText variant="dayPeriod" style={styles.prefix}>
+          {prefix}
+        </AppText>
+      ) : null}
       {digits}
       {suffix ? <AppText variant="dayPeriod">{suffix}</AppText> : null}
     </AppText>

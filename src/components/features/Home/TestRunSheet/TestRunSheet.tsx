@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {PhonePlatform} from '../../../../domain/types';
+import type {AlarmPermission, PhonePlatform} from '../../../../domain/types';
 import {BottomSheet} from '../../../modals/BottomSheet/BottomSheet';
 import {Button} from '../../../ui/Button/Button';
 import {AlarmRipple} from '../../Alarm/AlarmRipple/AlarmRipple';
@@ -15,6 +15,7 @@ interface TestRunSheetProps {
   isAlarmOver: boolean;
   isQuiet: boolean;
   platform: PhonePlatform;
+  blockingPermission: AlarmPermission | undefined;
   onOpenReadiness: () => void;
   onClose: () => void;
 }
@@ -24,6 +25,7 @@ export function TestRunSheet({
   isAlarmOver,
   isQuiet,
   platform,
+  blockingPermission,
   onOpenReadiness,
   onClose,
 }: TestRunSheetProps): ReactElement {
@@ -51,6 +53,9 @@ export function TestRunSheet({
       <BottomSheet
         isOpen
         title={t('testRun.fix.title')}
+        subtitle={
+          blockingPermission && t(`permission.${blockingPermission}.cause`)
+        }
         footer={
           <Button label={t('testRun.fix.action')} onPress={onOpenReadiness} />
         }

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {colors} from '../../../../theme/colors';
 import {spacing} from '../../../../theme/metrics';
 
 export const styles = StyleSheet.create({
@@ -6,6 +7,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
+    backgroundColor: colors.sceneCard,
   },
   day: {flex: 1, alignItems: 'center', gap: spacing.xxs},
 });

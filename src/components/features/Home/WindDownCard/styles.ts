@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {colors} from '../../../../theme/colors';
 import {spacing} from '../../../../theme/metrics';
 
 export const styles = StyleSheet.create({
@@ -7,6 +8,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
+    backgroundColor: colors.sceneCard,
   },
   texts: {flex: 1},
 });

@@ -14,6 +14,7 @@ import {WindDownChoices} from './WindDownChoices';
 
 interface WindDownSheetProps {
   isOpen: boolean;
+  title: string;
   selected: WindDownType;
   isPremium: boolean;
   settings: WindDownSettings;
@@ -26,6 +27,7 @@ interface WindDownSheetProps {
 
 export function WindDownSheet({
   isOpen,
+  title,
   selected,
   isPremium,
   settings,
@@ -48,7 +50,7 @@ export function WindDownSheet({
   return (
     <BottomSheet
       isOpen={isOpen}
-      title={t('windDown.sheet.title')}
+      title={title}
       subtitle={t('windDown.sheet.subtitle')}
       footer={footer}
       onClose={onClose}>
