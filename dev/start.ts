@@ -1,5 +1,6 @@
 // Usage: tsx dev/start.ts <shell command>
 // Runs the command while the Firebase emulators and the mail server are up, and exits with its status.
+// The Firebase CLI's own output is printed only after a failure.
 
 import {spawn, spawnSync} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
@@ -51,11 +52,18 @@ async function runWithEmulators(command: string): Promise<number> {
       `--project=${PROJECT_ID}`,
       // The functions' output still goes to firebase-debug.log.
       '--log-verbosity=SILENT',
-      command,
+      // The command inherits the CLI's streams, so it leaves through the CLI's stderr.
+      `${command} 1>&2`,
     ],
     // In a process group of its own, one signal reaches both the CLI and `command`.
-    {detached: true, env: ENVIRONMENT, stdio: 'inherit'},
+    {
+      detached: true,
+      env: ENVIRONMENT,
+      stdio: ['inherit', 'pipe', process.stdout],
+    },
   );
+  const cliOutput: Buffer[] = [];
+  cli.stdout.on('data', (chunk: Buffer) => cliOutput.push(chunk));
   let isStopping = false;
   for (const signal of STOP_SIGNALS) {
     process.on(signal, () => {
@@ -67,7 +75,13 @@ async function runWithEmulators(command: string): Promise<number> {
     });
   }
   const [exitCode] = await once(cli, 'exit');
-  return isStopping ? INTERRUPTED_EXIT_CODE : (exitCode ?? 1);
+  if (isStopping) {
+    return INTERRUPTED_EXIT_CODE;
+  }
+  if (exitCode !== 0) {
+    console.error(Buffer.concat(cliOutput).toString());
+  }
+  return exitCode ?? 1;
 }
 
 async function start(command: string): Promise<number> {
