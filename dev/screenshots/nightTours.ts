@@ -29,6 +29,8 @@ export const NIGHT_TOURS: Tour[] = [
       await advanceSeconds(2);
       await capture('breathing-intro');
       await advanceSeconds(30);
+      // The pacer opens in real time.
+      await page.waitForTimeout(3000);
       await capture('breathing');
       await tap('Pause');
       await capture('paused');

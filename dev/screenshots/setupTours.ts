@@ -221,4 +221,19 @@ export const SETUP_TOURS: Tour[] = [
       await capture('alarm');
     },
   },
+  {
+    name: 'crash',
+    scenario: 'free',
+    async run({capture, errors, page}) {
+      // `Intl` throws on this tag while Home renders.
+      await page.evaluate(() => {
+        const {changeSystemSetting, phone} = window.simulator;
+        changeSystemSetting(() =>
+          phone.deviceSettings.setLocale({languageTag: '!'}),
+        );
+      });
+      await capture('screen');
+      errors.length = 0;
+    },
+  },
 ];

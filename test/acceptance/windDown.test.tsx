@@ -234,6 +234,16 @@ describe('the fade', () => {
     expect(app.phone.display.isKeptAwake).toBe(expected);
   });
 
+  it('causes no render while it runs', async () => {
+    const app = await startFade();
+    const previousCount = app.commitCount;
+
+    await app.advanceBy(3 * SECOND_MS);
+    jest.advanceTimersByTime(3 * SECOND_MS);
+
+    expect(app.commitCount).toBe(previousCount);
+  });
+
   it('offers the way to Home after a tap', async () => {
     const app = await startFade();
     await app.advanceBy(MINUTE_MS);

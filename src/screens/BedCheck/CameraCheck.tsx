@@ -22,7 +22,7 @@ import {styles} from './styles';
 import {usePostureCheck} from './usePostureCheck';
 
 /** The height that the header, instructions and buttons need; the outline takes the rest. */
-const RESERVED_HEIGHT = {regular: 400, short: 265};
+const RESERVED_HEIGHT = {regular: 400, short: 280};
 const MAX_OUTLINE_HEIGHT = 480;
 
 interface CameraCheckProps {

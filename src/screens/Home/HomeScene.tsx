@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {getHomeRingSize} from '../../components/features/Home/HomeRing/HomeRing';
+import {useIsShortScreen} from '../../components/layout/useIsShortScreen';
 import {Scene} from '../../components/ui/Scene/Scene';
 import {getMinutesUntil, MINUTE_MS} from '../../domain/instant';
 import {useNow} from '../../hooks/useNow';
@@ -27,6 +28,7 @@ export function HomeScene({
   bannerHeight,
 }: HomeSceneProps): ReactElement {
   const {height} = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const now = useNow(UPDATE_INTERVAL_MS);
   if (status.kind === 'empty' || status.kind === 'off') {
     return (
@@ -48,7 +50,8 @@ export function HomeScene({
   return (
     <Scene
       horizon={Math.min(MAX_HORIZON, horizon)}
-      darkness={eveningProgress * MAX_DARKNESS}
+      // On a short screen the cards and buttons stand on the horizon.
+      darkness={isShort ? 1 : eveningProgress * MAX_DARKNESS}
     />
   );
 }

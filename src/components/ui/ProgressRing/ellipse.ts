@@ -1,4 +1,4 @@
-export interface Ellipse {
+interface Ellipse {
   centerX: number;
   centerY: number;
   radiusX: number;

@@ -87,7 +87,7 @@ export const REGION_AREAS: Record<BodyRegion, Area[]> = {
   calves: createAreas(27, 330, 28, 54),
   knees: createAreas(25, 292, 26, 28),
   thighs: createAreas(23, 256, 30, 56),
-  hips: createAreas(0, 200, 54, 38),
+  hips: createAreas(32, 196, 26, 38),
   belly: createAreas(0, 160, 42, 38),
   back: createAreas(0, 128, 36, 72),
   chest: createAreas(0, 106, 46, 40),
