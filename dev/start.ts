@@ -84,7 +84,7 @@ async function runWithEmulators(command: string): Promise<number> {
   return exitCode ?? 1;
 }
 
-async function start(command: string): Promise<number> {
+async function startBackend(command: string): Promise<number> {
   const problems = await findStartupProblems(ENVIRONMENT);
   if (problems.length > 0) {
     console.error(problems.join('\n'));
@@ -100,4 +100,4 @@ async function start(command: string): Promise<number> {
 }
 
 // Exiting also closes the mail server.
-void start(process.argv.slice(2).join(' ')).then(process.exit);
+void startBackend(process.argv.slice(2).join(' ')).then(process.exit);

@@ -3,9 +3,9 @@ import {
   convertDecibelsToGain,
   convertMidiNoteToHertz,
   createSignal,
-  ease,
+  easeInOut,
   getSine,
-  interpolate,
+  interpolateLinear,
   mixInto,
   type Random,
   type Signal,
@@ -51,8 +51,8 @@ function createNote(instrument: Instrument, midiNote: number): Signal {
     );
     return (
       sum *
-      ease(seconds / attackSeconds) *
-      ease((durationSeconds - seconds) / decaySeconds)
+      easeInOut(seconds / attackSeconds) *
+      easeInOut((durationSeconds - seconds) / decaySeconds)
     );
   });
 }
@@ -71,7 +71,7 @@ function renderMelody(
           mix,
           createNote(instrument, midiNote),
           index * phraseSeconds + noteIndex * noteIntervalSeconds,
-          interpolate(0.85, 1, random()),
+          interpolateLinear(0.85, 1, random()),
         );
       }
     });
@@ -79,8 +79,8 @@ function renderMelody(
   const tone = applyEnvelope(
     mix.subarray(0, mix.length / 2),
     seconds =>
-      convertDecibelsToGain(RISE_DECIBELS * ease(seconds / RISE_SECONDS)) *
-      ease((TONE_SECONDS - seconds) / RELEASE_SECONDS),
+      convertDecibelsToGain(RISE_DECIBELS * easeInOut(seconds / RISE_SECONDS)) *
+      easeInOut((TONE_SECONDS - seconds) / RELEASE_SECONDS),
   );
   return [tone];
 }

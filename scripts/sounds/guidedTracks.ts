@@ -11,9 +11,9 @@ import {
   convertMidiNoteToHertz,
   createPinkNoise,
   createSignal,
-  ease,
+  easeInOut,
   getSine,
-  interpolate,
+  interpolateLinear,
   mixInto,
   type Random,
   type Signal,
@@ -39,7 +39,7 @@ function createTone(
 ): Signal {
   const frequency = roundToLoop(convertMidiNoteToHertz(midiNote));
   const detunedFrequency = roundToLoop(
-    frequency + interpolate(0.1, 0.35, random()),
+    frequency + interpolateLinear(0.1, 0.35, random()),
   );
   return createSignal(
     durationSeconds,
@@ -66,7 +66,9 @@ export function createPad(random: Random): Signal[] {
           createTone(midiNote, toneSeconds, random),
           seconds =>
             getDrift(seconds) *
-            ease(Math.min(seconds, toneSeconds - seconds) / overlapSeconds),
+            easeInOut(
+              Math.min(seconds, toneSeconds - seconds) / overlapSeconds,
+            ),
         );
         // A phone speaker loses the bass, and high notes would compete with the voice.
         const isOuterNote = midiNote < 56 || midiNote > 68;
@@ -82,8 +84,8 @@ export function createPad(random: Random): Signal[] {
 function getLungFraction(seconds: number): number {
   const breathSeconds = seconds % BREATH_SECONDS;
   return breathSeconds < INHALE_SECONDS
-    ? ease(breathSeconds / INHALE_SECONDS)
-    : 1 - ease((breathSeconds - INHALE_SECONDS) / EXHALE_SECONDS);
+    ? easeInOut(breathSeconds / INHALE_SECONDS)
+    : 1 - easeInOut((breathSeconds - INHALE_SECONDS) / EXHALE_SECONDS);
 }
 
 function createArpeggio(
@@ -98,7 +100,8 @@ function createArpeggio(
   midiNotes.forEach((midiNote, index) => {
     const note = applyEnvelope(
       createTone(midiNote, noteSeconds, random),
-      seconds => ease(seconds / 0.35) * ease(1 - seconds / noteSeconds),
+      seconds =>
+        easeInOut(seconds / 0.35) * easeInOut(1 - seconds / noteSeconds),
     );
     mixInto(arpeggio, note, index * noteIntervalSeconds, gains[index]);
   });
@@ -109,7 +112,7 @@ export function createBreathingTones(random: Random): Signal[] {
   return createStereo(() => {
     const channel = applyEnvelope(
       applyBandPass(createPinkNoise(LOOP_SECONDS, random), 300, 1800),
-      seconds => interpolate(0.02, 0.16, getLungFraction(seconds)),
+      seconds => interpolateLinear(0.02, 0.16, getLungFraction(seconds)),
     );
     mixInto(channel, createTone(57, LOOP_SECONDS, random), 0, 0.12);
 

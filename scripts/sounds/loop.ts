@@ -1,7 +1,7 @@
 import {LOOP_SECONDS} from '../../src/domain/windDown/timeline';
 import {
   convertDecibelsToGain,
-  ease,
+  easeInOut,
   getSine,
   type Random,
   type Signal,
@@ -18,7 +18,7 @@ export function roundToLoop(frequency: number): number {
 export function getLullGain(seconds: number, depthDecibels: number): number {
   const distance = Math.min(seconds, LOOP_SECONDS - seconds);
   return convertDecibelsToGain(
-    -depthDecibels * (1 - ease(distance / LULL_SECONDS)),
+    -depthDecibels * (1 - easeInOut(distance / LULL_SECONDS)),
   );
 }
 

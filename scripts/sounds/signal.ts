@@ -16,7 +16,7 @@ export function createRandom(seed: number): Random {
   };
 }
 
-export function interpolate(
+export function interpolateLinear(
   start: number,
   end: number,
   fraction: number,
@@ -25,7 +25,7 @@ export function interpolate(
 }
 
 /** A raised cosine from 0 to 1. `fraction` is clamped. */
-export function ease(fraction: number): number {
+export function easeInOut(fraction: number): number {
   return (1 - Math.cos(Math.PI * Math.min(1, Math.max(0, fraction)))) / 2;
 }
 

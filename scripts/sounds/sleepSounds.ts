@@ -7,9 +7,9 @@ import {
   createPinkNoise,
   createSignal,
   createWhiteNoise,
-  ease,
+  easeInOut,
   getSine,
-  interpolate,
+  interpolateLinear,
   mixInto,
   type Random,
   type Signal,
@@ -24,9 +24,10 @@ const SWELL_TAIL_SECONDS = 6;
 /** A damped resonance at 1 to 6 kHz under a burst of noise. */
 function createDrop(random: Random): Signal {
   const frequency = 1000 * 6 ** random();
-  const decaySeconds = interpolate(0.0008, 0.0035, random());
+  const decaySeconds = interpolateLinear(0.0008, 0.0035, random());
   return createSignal(decaySeconds * 7, seconds => {
-    const envelope = ease(seconds / 0.0003) * Math.exp(-seconds / decaySeconds);
+    const envelope =
+      easeInOut(seconds / 0.0003) * Math.exp(-seconds / decaySeconds);
     return envelope * (0.7 * getSine(frequency, seconds) + random() - 0.5);
   });
 }
@@ -39,7 +40,7 @@ export function createRain(random: Random): Signal[] {
     const drop = createDrop(random);
     const startSeconds = random() * LOOP_SECONDS;
     // Most drops are distant; the power leaves a few close ones.
-    const gain = interpolate(0.8, 6, random() ** 5);
+    const gain = interpolateLinear(0.8, 6, random() ** 5);
     const panAngle = (random() * Math.PI) / 2;
     mixInto(left, drop, startSeconds, gain * Math.cos(panAngle));
     mixInto(right, drop, startSeconds, gain * Math.sin(panAngle));
@@ -60,9 +61,9 @@ function createSwell(periodSeconds: number): Signal {
   return createSignal(
     durationSeconds,
     seconds =>
-      ease(seconds / riseSeconds) *
+      easeInOut(seconds / riseSeconds) *
       Math.exp(-Math.max(0, seconds - riseSeconds) / (periodSeconds * 0.3)) *
-      ease((durationSeconds - seconds) / SWELL_TAIL_SECONDS),
+      easeInOut((durationSeconds - seconds) / SWELL_TAIL_SECONDS),
   );
 }
 
@@ -78,7 +79,7 @@ function createSwellEnvelope(gains: number[], delaySeconds: number): Signal {
 
 export function createOcean(random: Random): Signal[] {
   const swellGains = SWELL_PERIODS_SECONDS.map(() =>
-    interpolate(0.7, 1, random()),
+    interpolateLinear(0.7, 1, random()),
   );
   const bands = [
     {lowHertz: 110, highHertz: 900, delaySeconds: 0, floor: 0.2, gain: 1},

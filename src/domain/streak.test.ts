@@ -5,7 +5,7 @@ import {NIGHT_STATES} from './types';
 
 const onTime = buildNight();
 
-function summarize(nights) {
+function summarizeNights(nights) {
   return extendSummary(EMPTY_SUMMARY, nights);
 }
 
@@ -15,21 +15,25 @@ describe('extendSummary', () => {
     ['confirmed manually', {checkMethod: 'manual'}],
     ['whose wind-down was ended early', {windDownCompleted: false}],
   ])('counts a night %s', (_name, changes) => {
-    expect(summarize([onTime, buildNight(changes)]).currentStreak).toBe(2);
+    expect(summarizeNights([onTime, buildNight(changes)]).currentStreak).toBe(
+      2,
+    );
   });
 
   it.each([
     ['31 minutes late', {lateMinutes: 31}],
     ['missed', {state: 'missed'}],
   ])('resets the streak at a night that is %s', (_name, changes) => {
-    expect(summarize([onTime, buildNight(changes)]).currentStreak).toBe(0);
+    expect(summarizeNights([onTime, buildNight(changes)]).currentStreak).toBe(
+      0,
+    );
   });
 
   it.each(['skipped', 'paused', 'ringing', 'inBed', 'windingDown'])(
     'ignores a night in state %s',
     state => {
-      expect(summarize([onTime, buildNight({state}), onTime])).toEqual(
-        summarize([onTime, onTime]),
+      expect(summarizeNights([onTime, buildNight({state}), onTime])).toEqual(
+        summarizeNights([onTime, onTime]),
       );
     },
   );
@@ -37,11 +41,11 @@ describe('extendSummary', () => {
   it('keeps the best streak after a reset', () => {
     const nights = [onTime, onTime, buildNight({state: 'missed'}), onTime];
 
-    expect(summarize(nights).bestStreak).toBe(2);
+    expect(summarizeNights(nights).bestStreak).toBe(2);
   });
 
   it('counts a late night as done', () => {
-    expect(summarize([buildNight({lateMinutes: 90})]).doneCount).toBe(1);
+    expect(summarizeNights([buildNight({lateMinutes: 90})]).doneCount).toBe(1);
   });
 });
 
@@ -78,7 +82,7 @@ describe('extendSummary over random histories', () => {
   it('agrees with an independent model', () => {
     fc.assert(
       fc.property(historyArbitrary, nights => {
-        expect(summarize(nights)).toEqual(summarizeWithModel(nights));
+        expect(summarizeNights(nights)).toEqual(summarizeWithModel(nights));
       }),
       {seed: 2027, numRuns: 500},
     );
@@ -87,8 +91,8 @@ describe('extendSummary over random histories', () => {
   it('gives the same result in two parts as in one', () => {
     fc.assert(
       fc.property(historyArbitrary, historyArbitrary, (first, second) => {
-        expect(extendSummary(summarize(first), second)).toEqual(
-          summarize([...first, ...second]),
+        expect(extendSummary(summarizeNights(first), second)).toEqual(
+          summarizeNights([...first, ...second]),
         );
       }),
       {seed: 2027},

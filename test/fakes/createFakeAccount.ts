@@ -64,7 +64,7 @@ export function createFakeAccount(
     return (network.requestName ?? name) === name ? network.mode : 'online';
   }
 
-  async function send<Value>(
+  async function sendRequest<Value>(
     name: RequestName,
     handle: () => AccountResult<Value>,
   ): Promise<AccountResult<Value>> {
@@ -83,7 +83,7 @@ export function createFakeAccount(
     name: RequestName,
     handle: (user: AccountUser) => AccountResult<Value>,
   ): Promise<AccountResult<Value>> {
-    return send(name, () =>
+    return sendRequest(name, () =>
       sessionUser && isRegistered(sessionUser.id)
         ? handle(sessionUser)
         : {ok: false, reason: 'signedOut'},
@@ -163,9 +163,9 @@ export function createFakeAccount(
   return {
     server,
     requests,
-    requestCode: email => send('requestCode', () => issueCode(email)),
+    requestCode: email => sendRequest('requestCode', () => issueCode(email)),
     async signIn(email, code) {
-      const result = await send('signIn', () => redeemCode(email, code));
+      const result = await sendRequest('signIn', () => redeemCode(email, code));
       if (result.ok) {
         sessionUser = result.value;
       }

@@ -51,7 +51,7 @@ export function createFakeAudioPlayer(clock: Clock): FakeAudioPlayer {
   let lastTickMs = 0;
   let cancelTimer: Unsubscribe | undefined;
 
-  function emit(event: PlaybackEvent): void {
+  function emitEvent(event: PlaybackEvent): void {
     eventListeners.forEach(listener => listener(event));
   }
 
@@ -69,12 +69,12 @@ export function createFakeAudioPlayer(clock: Clock): FakeAudioPlayer {
     updateState({trackSeconds});
     if (trackSeconds === 0) {
       // iOS pauses briefly at every loop.
-      emit({type: 'paused', trackSeconds: LOOP_SECONDS});
+      emitEvent({type: 'paused', trackSeconds: LOOP_SECONDS});
     }
     if (eventsToDrop > 0) {
       eventsToDrop -= 1;
     } else {
-      emit({type: 'progress', trackSeconds});
+      emitEvent({type: 'progress', trackSeconds});
     }
   }
 
@@ -110,7 +110,7 @@ export function createFakeAudioPlayer(clock: Clock): FakeAudioPlayer {
   function pausePlayback(): void {
     if (state.isPlaying) {
       stopPlaying();
-      emit({type: 'paused', trackSeconds: state.trackSeconds});
+      emitEvent({type: 'paused', trackSeconds: state.trackSeconds});
     }
   }
 
@@ -143,17 +143,17 @@ export function createFakeAudioPlayer(clock: Clock): FakeAudioPlayer {
     },
     beginCall() {
       stopPlaying();
-      emit({type: 'interruptionBegan'});
+      emitEvent({type: 'interruptionBegan'});
     },
     endCall() {
       startPlaying({});
-      emit({type: 'interruptionEnded'});
+      emitEvent({type: 'interruptionEnded'});
     },
     unplugHeadphones: pausePlayback,
-    pressRemoteControl: type => emit({type}),
+    pressRemoteControl: type => emitEvent({type}),
     failPlayback(error) {
       stopPlaying();
-      emit({type: 'failed', error});
+      emitEvent({type: 'failed', error});
     },
   };
 }

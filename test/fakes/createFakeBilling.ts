@@ -53,7 +53,7 @@ export function createFakeBilling(
     }
   }
 
-  function query<Value>(getValue: () => Value): BillingResult<Value> {
+  function queryStore<Value>(getValue: () => Value): BillingResult<Value> {
     switch (mode) {
       case 'offline':
         return {ok: false, reason: 'storeUnreachable'};
@@ -64,7 +64,7 @@ export function createFakeBilling(
     }
   }
 
-  async function transact<Value>(
+  async function runTransaction<Value>(
     getValue: () => Value,
   ): Promise<BillingResult<Value>> {
     await waitWhileMode('hang', 'loading');
@@ -74,7 +74,7 @@ export function createFakeBilling(
       case 'fail':
         return {ok: false, reason: 'declined'};
       default:
-        return query(getValue);
+        return queryStore(getValue);
     }
   }
 
@@ -83,7 +83,7 @@ export function createFakeBilling(
     return storeAccount.purchase ? {...PLANS[id], trialDays: 0} : PLANS[id];
   }
 
-  function subscribe(plan: PlanId): string {
+  function createSubscription(plan: PlanId): string {
     const {trialDays} = getPlan(plan);
     const now = moment(clock.now());
     const periodEnd =
@@ -104,11 +104,11 @@ export function createFakeBilling(
     storeAccount,
     async getPlans() {
       await waitWhileMode('loading');
-      return query(() => [getPlan('yearly'), getPlan('monthly')]);
+      return queryStore(() => [getPlan('yearly'), getPlan('monthly')]);
     },
-    purchase: plan => transact(() => subscribe(plan)),
+    purchase: plan => runTransaction(() => createSubscription(plan)),
     restore: () =>
-      transact(
+      runTransaction(
         () => storeAccount.purchase && signReceipt(storeAccount.purchase),
       ),
     onChange(listener) {

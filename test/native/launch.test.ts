@@ -56,7 +56,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 /** Starts a process for a signed-out user who has a schedule. */
-async function launch(appState) {
+async function launchApp(appState) {
   const native = installNativeModules('android');
   native.reactNative.AppState.currentState = appState;
   await jest
@@ -75,7 +75,7 @@ async function launch(appState) {
 }
 
 it('schedules the alarms from a headless task', async () => {
-  const {runHeadlessTask, notifee} = await launch('background');
+  const {runHeadlessTask, notifee} = await launchApp('background');
 
   await runHeadlessTask(DELIVERED_EVENT);
 
@@ -86,7 +86,7 @@ it('schedules the alarms from a headless task', async () => {
 });
 
 it('evaluates no deferred library in a headless task', async () => {
-  const {runHeadlessTask} = await launch('background');
+  const {runHeadlessTask} = await launchApp('background');
 
   await runHeadlessTask(DELIVERED_EVENT);
 
@@ -94,7 +94,7 @@ it('evaluates no deferred library in a headless task', async () => {
 });
 
 it('evaluates only the camera, for its permission, and only after Home is shown', async () => {
-  const {App} = await launch('active');
+  const {App} = await launchApp('active');
   const {createElement} = jest.requireActual('react');
   const testing = jest.requireActual('@testing-library/react-native/pure');
   const evaluations = [];

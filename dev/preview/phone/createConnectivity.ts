@@ -28,7 +28,7 @@ export function createConnectivity(
   let isOffline = false;
   let storeMode: BillingMode = 'succeed';
 
-  async function send<Value>(
+  async function sendRequest<Value>(
     request: () => Promise<AccountResult<Value>>,
   ): Promise<AccountResult<Value>> {
     return isOffline ? {ok: false, reason: 'unreachable'} : request();
@@ -41,12 +41,13 @@ export function createConnectivity(
   return {
     backend,
     account: {
-      requestCode: email => send(() => server.requestCode(email)),
-      signIn: (email, code) => send(() => server.signIn(email, code)),
+      requestCode: email => sendRequest(() => server.requestCode(email)),
+      signIn: (email, code) => sendRequest(() => server.signIn(email, code)),
       signOut: () => server.signOut(),
-      fetchEntitlement: () => send(() => server.fetchEntitlement()),
-      verifyReceipt: receipt => send(() => server.verifyReceipt(receipt)),
-      deleteAccount: () => send(() => server.deleteAccount()),
+      fetchEntitlement: () => sendRequest(() => server.fetchEntitlement()),
+      verifyReceipt: receipt =>
+        sendRequest(() => server.verifyReceipt(receipt)),
+      deleteAccount: () => sendRequest(() => server.deleteAccount()),
     },
     isOffline: () => isOffline,
     setOffline(value) {

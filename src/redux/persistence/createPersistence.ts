@@ -49,7 +49,7 @@ export function createPersistence(
     }
   }
 
-  async function rehydrate(state: PersistedState): Promise<void> {
+  async function rehydrateStore(state: PersistedState): Promise<void> {
     loadedState = state;
     await new Promise<void>(resolve => {
       persistor = persistStore(getStore(), null, resolve);
@@ -88,7 +88,7 @@ export function createPersistence(
         }
         const result = await rowStore.read();
         if (result.status === 'parsed') {
-          await rehydrate(result.state);
+          await rehydrateStore(result.state);
           return true;
         }
         corruptRows = result.status === 'corrupt' ? result.corruptRows : [];

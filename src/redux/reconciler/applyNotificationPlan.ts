@@ -47,10 +47,7 @@ export const applyNotificationPlan =
       listedIds.filter(id => !isUnplanned(id)).map(id => [getKeyOfId(id), id]),
     );
     const idsToCancel = listedIds.filter(isUnplanned);
-    // The player's lock-screen controls are a displayed notification too.
-    const idsToDismiss = displayedIds.filter(
-      id => id.includes(ID_SEPARATOR) && isUnplanned(id),
-    );
+    const idsToDismiss = displayedIds.filter(isUnplanned);
     if (idsToCancel.length > 0) {
       await notifier.cancel(idsToCancel);
     }

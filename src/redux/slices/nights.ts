@@ -17,7 +17,7 @@ const initialState: NightsState = {
   recordedByYear: {},
 };
 
-function withoutNight(nights: Night[], night: Night): Night[] {
+function omitNight(nights: Night[], night: Night): Night[] {
   return nights.some(({id}) => id === night.id)
     ? nights.filter(({id}) => id !== night.id)
     : nights;
@@ -42,11 +42,11 @@ function replaceYear(
 
 function removeNight(state: NightsState, night: Night): NightsState {
   const recorded = state.recordedByYear[getNightYear(night)] ?? [];
-  const remaining = withoutNight(recorded, night);
+  const remaining = omitNight(recorded, night);
   const next = {
     ...state,
-    upcoming: withoutNight(state.upcoming, night),
-    inProgress: withoutNight(state.inProgress, night),
+    upcoming: omitNight(state.upcoming, night),
+    inProgress: omitNight(state.inProgress, night),
   };
   return remaining === recorded
     ? next

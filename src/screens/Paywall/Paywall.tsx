@@ -33,12 +33,14 @@ export function Paywall({navigation}: ScreenProps<'Paywall'>): ReactElement {
   );
   const waitingAction = state.status === 'waiting' ? state.action : null;
 
-  function close(): void {
+  function closePaywall(): void {
     navigation.goBack();
   }
 
   if (isPremium) {
-    return <PremiumConfirmation isNew={!wasPremiumOnOpen} onClose={close} />;
+    return (
+      <PremiumConfirmation isNew={!wasPremiumOnOpen} onClose={closePaywall} />
+    );
   }
 
   if (state.status === 'slow') {
@@ -49,7 +51,7 @@ export function Paywall({navigation}: ScreenProps<'Paywall'>): ReactElement {
         message={t('paywall.slow.message')}
         progressLabel={t('paywall.slow.progress')}
         action={{label: t('ui.cancel'), onPress: reset}}
-        onClose={close}
+        onClose={closePaywall}
       />
     );
   }
@@ -62,7 +64,7 @@ export function Paywall({navigation}: ScreenProps<'Paywall'>): ReactElement {
         title={t('paywall.unverified.title')}
         message={t('paywall.unverified.message')}
         action={{label: t('paywall.retry'), onPress: () => start('restore')}}
-        onClose={close}
+        onClose={closePaywall}
       />
     );
   }
@@ -75,7 +77,7 @@ export function Paywall({navigation}: ScreenProps<'Paywall'>): ReactElement {
         title={t(`paywall.failures.${key}.title`)}
         message={t(`paywall.failures.${key}.message`)}
         action={{label: t('paywall.backToPlans'), onPress: reset}}
-        onClose={close}
+        onClose={closePaywall}
       />
     );
   }
@@ -84,7 +86,7 @@ export function Paywall({navigation}: ScreenProps<'Paywall'>): ReactElement {
     <PaywallLayout
       title={t('paywall.title')}
       benefits={<BenefitList includesAppLocking={isLockSupported} />}
-      onClose={close}
+      onClose={closePaywall}
       headerAction={
         <Button
           variant="text"

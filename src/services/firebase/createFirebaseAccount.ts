@@ -20,18 +20,18 @@ export function createFirebaseAccount({
 }: FirebaseAccountOptions): Account {
   let connection: Promise<Account> | undefined;
 
-  async function connect(options: FirebaseOptions): Promise<Account> {
+  async function loadAccount(options: FirebaseOptions): Promise<Account> {
     const {connectAccount} = await import('./connectAccount');
     return connectAccount(options, await getPersistence(), configureClients);
   }
 
-  async function send<Value>(
+  async function sendRequest<Value>(
     request: (account: Account) => Promise<AccountResult<Value>>,
   ): Promise<AccountResult<Value>> {
     if (!firebaseOptions) {
       return {ok: false, reason: 'notConfigured'};
     }
-    connection ??= connect(firebaseOptions);
+    connection ??= loadAccount(firebaseOptions);
     // The SDK throws on creation when `firebaseOptions` lacks a required value.
     return connection.then(request, () => ({
       ok: false,
@@ -40,11 +40,13 @@ export function createFirebaseAccount({
   }
 
   return {
-    requestCode: email => send(account => account.requestCode(email)),
-    signIn: (email, code) => send(account => account.signIn(email, code)),
-    signOut: () => send(account => account.signOut()),
-    fetchEntitlement: () => send(account => account.fetchEntitlement()),
-    verifyReceipt: receipt => send(account => account.verifyReceipt(receipt)),
-    deleteAccount: () => send(account => account.deleteAccount()),
+    requestCode: email => sendRequest(account => account.requestCode(email)),
+    signIn: (email, code) =>
+      sendRequest(account => account.signIn(email, code)),
+    signOut: () => sendRequest(account => account.signOut()),
+    fetchEntitlement: () => sendRequest(account => account.fetchEntitlement()),
+    verifyReceipt: receipt =>
+      sendRequest(account => account.verifyReceipt(receipt)),
+    deleteAccount: () => sendRequest(account => account.deleteAccount()),
   };
 }

@@ -16,12 +16,14 @@ export function createAudioPlayer(): AudioPlayer {
   let player: Player | undefined;
   let lastCommand: Promise<unknown> = Promise.resolve();
 
-  function emit(event: PlaybackEvent): void {
+  function emitEvent(event: PlaybackEvent): void {
     listeners.forEach(listener => listener(event));
   }
 
   /** A command is several native calls, which must not interleave with those of the next. */
-  function enqueue(command: () => Promise<void> | undefined): Promise<void> {
+  function enqueueCommand(
+    command: () => Promise<void> | undefined,
+  ): Promise<void> {
     const result = lastCommand.then(command);
     lastCommand = result.catch(() => undefined);
     return result;
@@ -29,16 +31,16 @@ export function createAudioPlayer(): AudioPlayer {
 
   return {
     play: request =>
-      enqueue(async () => {
+      enqueueCommand(async () => {
         // Setup waits for the first track because the Android service holds a wake lock.
         // A second setup rejects, so only a failed one is repeated.
-        player ??= await connectPlayer(emit);
+        player ??= await connectPlayer(emitEvent);
         await player.play(request);
       }),
-    pause: () => enqueue(() => player?.pause()),
-    resume: trackSeconds => enqueue(() => player?.resume(trackSeconds)),
-    setVolume: volume => enqueue(() => player?.setVolume(volume)),
-    stop: () => enqueue(() => player?.stop()),
+    pause: () => enqueueCommand(() => player?.pause()),
+    resume: trackSeconds => enqueueCommand(() => player?.resume(trackSeconds)),
+    setVolume: volume => enqueueCommand(() => player?.setVolume(volume)),
+    stop: () => enqueueCommand(() => player?.stop()),
     onEvent(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -20,14 +20,14 @@ function setUp(platform) {
   const notifier = jest.requireActual('./createNotifier').createNotifier();
 
   /** Returns what reaches the native module after notifee's validators. */
-  async function schedule(changes = {}) {
+  async function scheduleNotification(changes = {}) {
     await notifier.schedule({...REQUEST, ...changes});
     const [notification, trigger] =
       native.notifee.createTriggerNotification.mock.lastCall;
     return {notification, trigger};
   }
 
-  return {...native, notifier, schedule};
+  return {...native, notifier, scheduleNotification};
 }
 
 function buildEvent(type) {
@@ -36,9 +36,9 @@ function buildEvent(type) {
 
 describe.each(['android', 'ios'])('on %s', platform => {
   it('passes the id, text and time of a request', async () => {
-    const {schedule} = setUp(platform);
+    const {scheduleNotification} = setUp(platform);
 
-    const {notification, trigger} = await schedule();
+    const {notification, trigger} = await scheduleNotification();
 
     expect(notification).toMatchObject({
       id: 'ring-1',
@@ -49,11 +49,11 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   it('rejects a time that is not in the future', async () => {
-    const {schedule} = setUp(platform);
+    const {scheduleNotification} = setUp(platform);
 
-    await expect(schedule({triggerAt: new Date(0)})).rejects.toThrow(
-      'must be in the future',
-    );
+    await expect(
+      scheduleNotification({triggerAt: new Date(0)}),
+    ).rejects.toThrow('must be in the future');
   });
 
   it('lists the pending ids', async () => {
@@ -99,9 +99,9 @@ describe('Android payload', () => {
   it.each([...ALARM_SOUNDS, 'vibration'])(
     'rings %s full screen on its own channel for 55 seconds',
     async alert => {
-      const {schedule} = setUp('android');
+      const {scheduleNotification} = setUp('android');
 
-      const {notification} = await schedule({alert});
+      const {notification} = await scheduleNotification({alert});
 
       expect(notification.android).toMatchObject({
         channelId: `alarm_${alert}`,
@@ -114,17 +114,17 @@ describe('Android payload', () => {
   );
 
   it.each(['chimes', 'notice'])('opens the app from %s', async alert => {
-    const {schedule} = setUp('android');
+    const {scheduleNotification} = setUp('android');
 
-    const {notification} = await schedule({alert});
+    const {notification} = await scheduleNotification({alert});
 
     expect(notification.android.pressAction.launchActivity).toBe('default');
   });
 
   it('shows a notice without interrupting', async () => {
-    const {schedule} = setUp('android');
+    const {scheduleNotification} = setUp('android');
 
-    const {notification} = await schedule({alert: 'notice'});
+    const {notification} = await scheduleNotification({alert: 'notice'});
 
     expect(notification.android).toMatchObject({
       channelId: 'notice',
@@ -135,28 +135,30 @@ describe('Android payload', () => {
   });
 
   it('arms a ring as an alarm clock', async () => {
-    const {trigger} = await setUp('android').schedule();
+    const {trigger} = await setUp('android').scheduleNotification();
 
     expect(trigger.alarmManager.type).toBe(ALARM_TYPE.alarmClock);
   });
 
   it('keeps a notice out of the next-alarm indicator', async () => {
-    const {trigger} = await setUp('android').schedule({alert: 'notice'});
+    const {trigger} = await setUp('android').scheduleNotification({
+      alert: 'notice',
+    });
 
     expect(trigger.alarmManager.type).toBe(ALARM_TYPE.exact);
   });
 
   it('arms an inexact alarm when exact alarms are denied', async () => {
-    const {schedule, notifee} = setUp('android');
+    const {scheduleNotification, notifee} = setUp('android');
     notifee.getNotificationSettings.mockResolvedValue({android: {alarm: 0}});
 
-    const {trigger} = await schedule();
+    const {trigger} = await scheduleNotification();
 
     expect(trigger.alarmManager.type).toBe(ALARM_TYPE.inexact);
   });
 
   it('repeats weekly, so that a reboot does not fire an overdue ring', async () => {
-    const {trigger} = await setUp('android').schedule();
+    const {trigger} = await setUp('android').scheduleNotification();
 
     expect(trigger.repeatFrequency).toBe(REPEAT.weekly);
   });
@@ -180,7 +182,7 @@ describe('iOS payload', () => {
     ...ALARM_SOUNDS.map(sound => [sound, `alarm_${sound}.wav`]),
     ['vibration', 'alarm_silent.wav'],
   ])('rings %s as time sensitive with %s', async (alert, sound) => {
-    const {notification} = await setUp('ios').schedule({alert});
+    const {notification} = await setUp('ios').scheduleNotification({alert});
 
     expect(notification.ios).toMatchObject({
       sound,
@@ -189,13 +191,15 @@ describe('iOS payload', () => {
   });
 
   it('gives a notice no sound', async () => {
-    const {notification} = await setUp('ios').schedule({alert: 'notice'});
+    const {notification} = await setUp('ios').scheduleNotification({
+      alert: 'notice',
+    });
 
     expect(notification.ios.sound).toBeUndefined();
   });
 
   it('never repeats, because a repeating trigger loses its date', async () => {
-    const {trigger} = await setUp('ios').schedule();
+    const {trigger} = await setUp('ios').scheduleNotification();
 
     expect(trigger.repeatFrequency).toBe(REPEAT.never);
   });
