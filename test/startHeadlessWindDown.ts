@@ -1,10 +1,9 @@
 import type {Settings, WindDownType} from '../src/domain/types';
-import {createI18n} from '../src/i18n/createI18n';
-import {createStore} from '../src/redux/createStore';
 import {checkIn} from '../src/redux/thunks/alarm';
 import {buildEntitlement, buildPersistedState, buildSchedule} from './builders';
 import {createTestPhone} from './createTestPhone';
 import type {FakePhone} from './fakes/createFakePhone';
+import {launchStore} from './launchStore';
 
 const BEDTIME = new Date('2027-01-11T22:30Z');
 
@@ -28,7 +27,7 @@ export async function startHeadlessWindDown({
       settings,
     }),
   });
-  const store = createStore(phone.createServices(), createI18n().t);
+  const store = await launchStore(phone);
   await phone.clock.advanceTo(BEDTIME);
   preparePhone?.(phone);
   store.dispatch(checkIn('camera'));

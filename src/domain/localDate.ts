@@ -25,6 +25,11 @@ export function getWeekday(date: LocalDate): number {
   return parseDate(date).day();
 }
 
+/** Returns 0 to 6: the position of `date` in a week that starts on `firstWeekday`. */
+export function getIndexInWeek(date: LocalDate, firstWeekday: number): number {
+  return (getWeekday(date) - firstWeekday + 7) % 7;
+}
+
 export function getLocalDate(instant: Date): LocalDate {
   return moment(instant).format(DATE_FORMAT);
 }

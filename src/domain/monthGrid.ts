@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {addDays, getWeekday} from './localDate';
+import {addDays, getIndexInWeek} from './localDate';
 import type {LocalDate} from './types';
 
 const DAYS_PER_WEEK = 7;
@@ -19,8 +19,7 @@ export function buildMonthGrid(
   firstWeekday: number,
 ): (LocalDate | null)[][] {
   const dayCount = moment.utc(monthStart).daysInMonth();
-  const leadingCellCount =
-    (getWeekday(monthStart) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const leadingCellCount = getIndexInWeek(monthStart, firstWeekday);
   const weekCount = Math.ceil((leadingCellCount + dayCount) / DAYS_PER_WEEK);
 
   return Array.from({length: weekCount}, (_, weekIndex) =>

@@ -5,6 +5,9 @@ import type {IsoInstant, Night} from './types';
 /** iOS holds 64 pending notifications and evicts the rest. */
 const MAX_NOTIFICATION_COUNT = 60;
 
+/** The longest time for which a ring sounds. It ends before the next repeat, at least a minute later. */
+export const RING_DURATION_MS = 55_000;
+
 /** 0 disables the notice. */
 export const ADVANCE_NOTICE_MINUTE_OPTIONS = [0, 15, 30, 60];
 

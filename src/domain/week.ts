@@ -1,5 +1,5 @@
 import {getDateOutcome} from './history';
-import {addDays, getWeekday} from './localDate';
+import {addDays, getIndexInWeek} from './localDate';
 import {getNightOutcome, type NightOutcome} from './night';
 import type {LocalDate, Night} from './types';
 
@@ -14,7 +14,7 @@ export function buildWeek(
   firstWeekday: number,
   nights: Night[],
 ): WeekDay[] {
-  const dayIndex = (getWeekday(nightDate) - firstWeekday + 7) % 7;
+  const dayIndex = getIndexInWeek(nightDate, firstWeekday);
   return Array.from({length: 7}, (_, index) => {
     const date = addDays(nightDate, index - dayIndex);
     const isUnresolved = nights.some(

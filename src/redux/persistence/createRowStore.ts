@@ -1,6 +1,6 @@
+import {createTaskQueue} from '../../domain/createTaskQueue';
 import type {Night} from '../../domain/types';
 import type {KeyValueStorage} from '../../services/types';
-import {createTaskQueue} from '../createTaskQueue';
 import {
   isStateRowKey,
   type ParseResult,

@@ -1,7 +1,7 @@
+import {createTaskQueue} from '../../domain/createTaskQueue';
 import {SECOND_MS} from '../../domain/instant';
 import {ALARM_PERMISSIONS} from '../../domain/types';
 import type {Services, Unsubscribe} from '../../services/types';
-import {createTaskQueue} from '../createTaskQueue';
 import type {Persistence} from '../persistence/createPersistence';
 import {PERSISTED_KEYS} from '../persistence/rowFormat';
 import {selectNextDeadline} from '../selectors/deadline';

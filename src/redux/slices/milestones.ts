@@ -16,6 +16,7 @@ export const milestonesSlice = createSlice({
         milestones.push({id: kind, kind, earnedAt, celebrated: false});
       }
     },
+    /** Marks every milestone, so those earned together share one celebration. */
     milestonesCelebrated(milestones) {
       for (const milestone of milestones) {
         milestone.celebrated = true;

@@ -3,8 +3,7 @@ import {FAKE_SIGN_IN_CODE} from '../../../test/fakes/createFakeAccount';
 import {createFakePhone} from '../../../test/fakes/createFakePhone';
 import {signReceipt} from '../../../test/fakes/testReceipts';
 import {serializeState} from '../../../test/serializeState';
-import {createI18n} from '../../i18n/createI18n';
-import {createStore} from '../createStore';
+import {launchStore} from '../../../test/launchStore';
 import {selectIsPremium} from '../selectors/entitlement';
 import type {AccountState} from '../slices/account';
 import {
@@ -43,10 +42,9 @@ async function setUp(stored: Partial<AccountState> = {}) {
   if (account.user) {
     phone.account.seedSession(account.user, account.entitlement ?? undefined);
   }
-  const store = createStore(phone.createServices(), createI18n().t);
+  const store = await launchStore(phone);
   const {dispatch, getState} = store;
   const settle = () => phone.clock.advanceBy(0);
-  await settle();
   return {
     phone,
     store,

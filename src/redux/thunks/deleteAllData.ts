@@ -13,8 +13,8 @@ export const deleteAllData =
       dispatch(dismissWindDown());
       await dispatch(signOut());
       dispatch(allDataDeleted());
-      // Removes what was written since the first removal.
       await persistence.flush();
+      // The second removal covers rows that were written since the first.
       await Promise.all([
         persistence.removeAllRows(),
         reconciler.clearDevice(),

@@ -5,7 +5,7 @@ import {handleNotificationPress} from './alarm';
 import {readPermissions, RECONCILED_PERMISSIONS} from './permissions';
 import {subscribeToPlayback} from './playback';
 
-/** Rereads what can change outside the app, then reconciles. Does nothing until storage has been read. */
+/** Reconciles and rereads the permissions. Does nothing until storage has been read. */
 export const refreshDevice =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {reconciler}) => {

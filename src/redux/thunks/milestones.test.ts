@@ -6,7 +6,8 @@ import {
 } from '../../../test/builders';
 import {rootReducer} from '../rootReducer';
 import {selectUncelebratedMilestone} from '../selectors/progress';
-import {awardMilestones, markMilestonesCelebrated} from './milestones';
+import {milestonesCelebrated} from '../slices/milestones';
+import {awardMilestones} from './milestones';
 
 const NOW = '2027-01-11T08:00:00.000Z';
 
@@ -58,12 +59,12 @@ describe('awardMilestones', () => {
   });
 });
 
-describe('markMilestonesCelebrated', () => {
+describe('milestonesCelebrated', () => {
   it('ends the celebration of all milestones that were earned together', () => {
     const store = createStoreWithStreak(10);
     store.dispatch(awardMilestones());
 
-    store.dispatch(markMilestonesCelebrated());
+    store.dispatch(milestonesCelebrated());
 
     expect(selectUncelebratedMilestone(store.getState())).toBeNull();
   });

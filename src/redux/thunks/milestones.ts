@@ -20,10 +20,3 @@ export function awardMilestones(): AppThunk<void> {
     }
   };
 }
-
-/** Marks every milestone, so those earned together share one celebration. */
-export function markMilestonesCelebrated(): AppThunk<void> {
-  return dispatch => {
-    dispatch(milestonesCelebrated());
-  };
-}

@@ -1,7 +1,6 @@
 import {getStoredNights} from '../../../test/createTestPhone';
 import {startHeadlessWindDown} from '../../../test/startHeadlessWindDown';
-import {createI18n} from '../../i18n/createI18n';
-import {createStore} from '../createStore';
+import {launchStore} from '../../../test/launchStore';
 import {
   dismissWindDown,
   playAlarmTone,
@@ -59,8 +58,7 @@ it('leaves the night done but not completed when the app is killed', async () =>
 
   phone.killApp();
   await phone.clock.advanceTo('2027-01-12T08:00');
-  createStore(phone.createServices(), createI18n().t);
-  await advanceSeconds(0);
+  await launchStore(phone);
 
   expect(getStoredNights(phone)).toMatchObject([
     {state: 'done', windDownCompleted: false},

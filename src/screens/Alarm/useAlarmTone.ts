@@ -1,14 +1,11 @@
 import {useEffect} from 'react';
-import {SECOND_MS} from '../../domain/instant';
+import {RING_DURATION_MS} from '../../domain/notificationPlan';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useIsActive} from '../../hooks/useIsActive';
 import {useServices} from '../../hooks/useServices';
 import {selectLatestRing} from '../../redux/selectors/alarm';
 import {selectBlockingPermission} from '../../redux/selectors/readiness';
 import {playAlarmTone, stopAlarmTone} from '../../redux/thunks/playback';
-
-/** The longest time for which a notification plays its own tone. */
-const NOTIFICATION_TONE_MS = 55 * SECOND_MS;
 
 /** Loops the tone while the screen is open, except while the latest notification is sounding. */
 export function useAlarmTone(): void {
@@ -28,7 +25,7 @@ export function useAlarmTone(): void {
     const delayMs =
       wasPressed || isBlocked
         ? 0
-        : Date.parse(ringAt) + NOTIFICATION_TONE_MS - clock.now().getTime();
+        : Date.parse(ringAt) + RING_DURATION_MS - clock.now().getTime();
     const cancelTimer = clock.setTimer(
       () => dispatch(playAlarmTone({sound: alarmSound, isLooping: true})),
       Math.max(0, delayMs),

@@ -13,6 +13,7 @@ import {Button} from '../../components/ui/Button/Button';
 import {Icon} from '../../components/ui/Icon/Icon';
 import {CHECK_TIMEOUT_MS, HOLD_DURATION_MS} from '../../domain/bedCheck';
 import {SECOND_MS} from '../../domain/instant';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsActive} from '../../hooks/useIsActive';
 import {useIsScreenReaderEnabled} from '../../hooks/useIsScreenReaderEnabled';
 import {useServices} from '../../hooks/useServices';
@@ -42,7 +43,7 @@ export function CameraCheck({
   onBack,
 }: CameraCheckProps): ReactElement {
   const {t} = useTranslation();
-  const {FaceCamera, screenReader} = useServices();
+  const {FaceCamera} = useServices();
   const isActive = useIsActive();
   const {height} = useWindowDimensions();
   const isShort = useIsShortScreen();
@@ -59,7 +60,7 @@ export function CameraCheck({
     }
   }, [hasPassed, onPass]);
 
-  useEffect(() => screenReader.announce(hint), [hint, screenReader]);
+  useAnnouncement(hint);
 
   const footer = (hasTimedOut || isScreenReaderEnabled) && (
     <ButtonRow>

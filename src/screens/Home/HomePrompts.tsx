@@ -9,8 +9,8 @@ import {selectLatestRing} from '../../redux/selectors/alarm';
 
 import {selectUncelebratedMilestone} from '../../redux/selectors/progress';
 import {selectBlockingPermission} from '../../redux/selectors/readiness';
+import {milestonesCelebrated} from '../../redux/slices/milestones';
 import {testRunEnded} from '../../redux/slices/testRun';
-import {markMilestonesCelebrated} from '../../redux/thunks/milestones';
 
 /** The sheets that open by themselves, one at a time and never during an alarm or a wind-down. */
 export function HomePrompts(): ReactElement | null {
@@ -48,7 +48,7 @@ export function HomePrompts(): ReactElement | null {
   return milestone ? (
     <MilestoneSheet
       kind={milestone}
-      onClose={() => dispatch(markMilestonesCelebrated())}
+      onClose={() => dispatch(milestonesCelebrated())}
     />
   ) : null;
 }

@@ -1,12 +1,12 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Header} from '../../components/layout/Header/Header';
 import {Screen} from '../../components/layout/Screen/Screen';
 import {Button} from '../../components/ui/Button/Button';
 import {Scene} from '../../components/ui/Scene/Scene';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
-import {useServices} from '../../hooks/useServices';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors} from '../../theme/colors';
 import {styles} from './styles';
 
@@ -29,8 +29,7 @@ export function CheckoutStatus({
   action,
   onClose,
 }: CheckoutStatusProps): ReactElement {
-  const {screenReader} = useServices();
-  useEffect(() => screenReader.announce(title), [screenReader, title]);
+  useAnnouncement(title);
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {ScreenFade} from '../../components/features/WindDown/ScreenFade/ScreenFade';
@@ -8,8 +8,8 @@ import {Button} from '../../components/ui/Button/Button';
 import {Scene} from '../../components/ui/Scene/Scene';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
 import {useAppDispatch} from '../../hooks/store';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
-import {useServices} from '../../hooks/useServices';
 import {useTimeout} from '../../hooks/useTimeout';
 import {dismissWindDown} from '../../redux/thunks/playback';
 import {HORIZON, styles} from './styles';
@@ -23,13 +23,8 @@ export function GoodNight(): ReactElement {
   const [hasFade, setHasFade] = useState(true);
   const hasFadeElapsed = useTimeout(FADE_DURATION_MS);
 
-  const {screenReader} = useServices();
-
   useKeepAwake(hasFade && !hasFadeElapsed);
-  useEffect(
-    () => screenReader.announce(t('windDown.goodNight.title')),
-    [screenReader, t],
-  );
+  useAnnouncement(t('windDown.goodNight.title'));
 
   return (
     <View style={styles.fill}>

@@ -1,3 +1,4 @@
+import {createTaskQueue} from '../../domain/createTaskQueue';
 import type {AudioPlayer, PlaybackEvent} from '../types';
 import type {connectTrackPlayer} from './trackPlayerConnection';
 
@@ -14,19 +15,11 @@ function connectPlayer(emit: (event: PlaybackEvent) => void): Promise<Player> {
 export function createAudioPlayer(): AudioPlayer {
   const listeners = new Set<(event: PlaybackEvent) => void>();
   let player: Player | undefined;
-  let lastCommand: Promise<unknown> = Promise.resolve();
+  // A command is several native calls, which must not interleave with those of the next.
+  const enqueueCommand = createTaskQueue();
 
   function emitEvent(event: PlaybackEvent): void {
     listeners.forEach(listener => listener(event));
-  }
-
-  /** A command is several native calls, which must not interleave with those of the next. */
-  function enqueueCommand(
-    command: () => Promise<void> | undefined,
-  ): Promise<void> {
-    const result = lastCommand.then(command);
-    lastCommand = result.catch(() => undefined);
-    return result;
   }
 
   return {

@@ -9,11 +9,9 @@ import {
   type NotificationIOS,
   type TimestampTrigger,
 } from '@notifee/react-native';
+import {RING_DURATION_MS} from '../../domain/notificationPlan';
 import type {NotificationAlert, NotificationRequest} from '../types';
 import {CHANNEL_IDS} from './notificationChannels';
-
-/** Ends the looping sound before the next repeat, which is at least a minute later. */
-const RING_DURATION_MS = 55_000;
 
 /** Only an action with this id launches the app. */
 const OPEN_APP_ACTION = {id: 'default'};

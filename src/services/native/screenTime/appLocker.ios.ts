@@ -49,7 +49,7 @@ export function createAppLocker(): AppLocker {
     unlock: () => resetBlocks(),
 
     clear() {
-      // Stopping an activity runs the monitor extension, which locks again if it finds a window.
+      // The windows go first, so that a monitor callback during the cleanup cannot lock again.
       userDefaultsRemove(WINDOWS_KEY);
       stopMonitoring();
       resetBlocks();

@@ -1,4 +1,4 @@
-type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
+type EnqueueTask = (task: () => Promise<void> | undefined) => Promise<void>;
 
 /** Returns a function that runs tasks one at a time. A rejected task does not stop later ones. */
 export function createTaskQueue(): EnqueueTask {
