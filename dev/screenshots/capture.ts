@@ -1,5 +1,5 @@
 // Usage: npm run screenshots [filter]
-// Runs each tour whose name contains the filter, and writes build/screenshots/<variant>/<tour>-<state>.png.
+// Runs each flow whose name contains the filter, and writes build/screenshots/<variant>/<flow>-<state>.png.
 
 import {rmSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
@@ -7,14 +7,14 @@ import {join} from 'node:path';
 import type {Browser} from 'playwright-core';
 import {launchBrowser} from '../browser/launchBrowser';
 import {openPhone} from '../browser/openPhone';
-import {ACCOUNT_TOURS} from './accountTours';
+import {ACCOUNT_FLOWS} from './accountFlows';
 import {captureScreen} from './captureScreen';
-import {NIGHT_TOURS} from './nightTours';
-import {SETUP_TOURS} from './setupTours';
-import type {Tour} from './tour';
+import {NIGHT_FLOWS} from './nightFlows';
+import {SETUP_FLOWS} from './setupFlows';
+import type {Flow} from './flow';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const TOURS = [...SETUP_TOURS, ...NIGHT_TOURS, ...ACCOUNT_TOURS];
+const FLOWS = [...SETUP_FLOWS, ...NIGHT_FLOWS, ...ACCOUNT_FLOWS];
 const VARIANTS = [
   {name: '390x844', size: '390x844', textScale: 1, deviceScaleFactor: 2},
   {name: '320x568', size: '320x568', textScale: 1, deviceScaleFactor: 1},
@@ -27,7 +27,7 @@ const VARIANTS = [
 ] as const;
 
 interface Job {
-  tour: Tour;
+  flow: Flow;
   variant: (typeof VARIANTS)[number];
 }
 
@@ -35,9 +35,9 @@ interface Job {
 async function runJob(
   browser: Browser,
   previewUrl: string,
-  {tour, variant}: Job,
+  {flow, variant}: Job,
 ): Promise<string[]> {
-  const {name, run, ...options} = tour;
+  const {name, run, ...options} = flow;
   const {size, textScale, deviceScaleFactor} = variant;
   const phone = await openPhone(
     browser,
@@ -62,14 +62,14 @@ async function runJob(
   }
 }
 
-async function captureTours(filter: string): Promise<void> {
-  const jobs = TOURS.filter(tour => tour.name.includes(filter)).flatMap(tour =>
-    VARIANTS.map(variant => ({tour, variant})),
+async function captureFlows(filter: string): Promise<void> {
+  const jobs = FLOWS.filter(flow => flow.name.includes(filter)).flatMap(flow =>
+    VARIANTS.map(variant => ({flow, variant})),
   );
   if (jobs.length === 0) {
-    const names = [...new Set(TOURS.map(tour => tour.name))].join(', ');
+    const names = [...new Set(FLOWS.map(flow => flow.name))].join(', ');
     throw new Error(
-      `No tour name contains "${filter}". The names are ${names}.`,
+      `No flow name contains "${filter}". The names are ${names}.`,
     );
   }
   if (filter === '') {
@@ -85,7 +85,7 @@ async function captureTours(filter: string): Promise<void> {
       const errors = await runJob(browser, server.url, job);
       const status = errors.length > 0 ? 'FAIL' : 'ok';
       console.log(
-        [`${status} ${job.variant.name}/${job.tour.name}`, ...errors].join(
+        [`${status} ${job.variant.name}/${job.flow.name}`, ...errors].join(
           '\n',
         ),
       );
@@ -103,7 +103,7 @@ async function captureTours(filter: string): Promise<void> {
   }
 }
 
-captureTours(process.argv[2] ?? '').catch((error: Error) => {
+captureFlows(process.argv[2] ?? '').catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });

@@ -7,6 +7,8 @@ export const OPTIONAL_PERMISSIONS: AlarmPermission[] = [
 ];
 
 /** `status` is undefined until it has been read. */
-export function isMissing(status: PermissionStatus | undefined): boolean {
+export function isPermissionMissing(
+  status: PermissionStatus | undefined,
+): boolean {
   return status === 'denied' || status === 'undetermined';
 }

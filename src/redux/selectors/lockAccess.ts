@@ -1,5 +1,5 @@
 import {isLockableSelection, MAX_LOCKED_APP_COUNT} from '../../domain/lockPlan';
-import {isMissing} from '../../domain/permission';
+import {isPermissionMissing} from '../../domain/permission';
 import type {RootState} from '../types';
 import {selectIsPremium} from './entitlement';
 
@@ -25,7 +25,7 @@ export function selectLockProblem(
     return null;
   }
   const {lockSelection} = state;
-  if (isMissing(state.device.permissions.screenTime)) {
+  if (isPermissionMissing(state.device.permissions.screenTime)) {
     return 'noAccess';
   }
   return lockSelection && lockSelection.appCount > MAX_LOCKED_APP_COUNT

@@ -1,4 +1,7 @@
-import {isMissing, OPTIONAL_PERMISSIONS} from '../../domain/permission';
+import {
+  isPermissionMissing,
+  OPTIONAL_PERMISSIONS,
+} from '../../domain/permission';
 import {
   ALARM_PERMISSIONS,
   type AlarmPermission,
@@ -13,7 +16,7 @@ export function selectBlockingPermission(
 ): AlarmPermission | undefined {
   return ALARM_PERMISSIONS.find(
     kind =>
-      isMissing(state.device.permissions[kind]) &&
+      isPermissionMissing(state.device.permissions[kind]) &&
       !OPTIONAL_PERMISSIONS.includes(kind),
   );
 }

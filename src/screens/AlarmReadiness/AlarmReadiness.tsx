@@ -13,7 +13,7 @@ import {ListGroup} from '../../components/ui/ListGroup/ListGroup';
 import {ListRow} from '../../components/ui/ListRow/ListRow';
 import {RowLayout} from '../../components/ui/RowLayout/RowLayout';
 import {StatusMessage} from '../../components/ui/StatusMessage/StatusMessage';
-import {isMissing} from '../../domain/permission';
+import {isPermissionMissing} from '../../domain/permission';
 import {ALARM_PERMISSIONS, type AlarmPermission} from '../../domain/types';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
@@ -47,7 +47,7 @@ export function AlarmReadiness({
       icon: PERMISSION_ICONS[kind],
       title: t(`permission.${kind}.name`),
     };
-    return isMissing(permissions[kind]) ? (
+    return isPermissionMissing(permissions[kind]) ? (
       <RowLayout
         {...row}
         key={kind}

@@ -6,7 +6,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PermissionBanner} from '../../components/features/PermissionBanner/PermissionBanner';
 import {Banner} from '../../components/ui/Banner/Banner';
-import {isMissing} from '../../domain/permission';
+import {isPermissionMissing} from '../../domain/permission';
 import type {PermissionKind} from '../../domain/types';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -82,7 +82,7 @@ export function HomeBanners(): ReactElement {
           action={{label: t('home.lapse.action'), onPress: reviewSchedules}}
         />
       )}
-      {isMissing(cameraStatus) && (
+      {isPermissionMissing(cameraStatus) && (
         <PermissionBanner kind="camera" onRequest={request} />
       )}
       {lockProblem === 'noAccess' && (

@@ -18,8 +18,8 @@ import {
   resumeWindDown,
   suspendWindDown,
 } from '../../redux/thunks/playbackControls';
-import {GuidedStage} from './GuidedStage';
-import {SoundStage} from './SoundStage';
+import {GuidedContent} from './GuidedContent';
+import {SoundContent} from './SoundContent';
 import {HORIZON, styles} from './styles';
 
 const MIN_ARTWORK_SIZE = 180;
@@ -84,14 +84,14 @@ export function Player({script, status}: PlayerProps): ReactElement {
       contentStyle={styles.content}>
       <View style={styles.spaceAbove} />
       {sound ? (
-        <SoundStage
+        <SoundContent
           script={script}
           status={status}
           sound={sound}
           size={artworkSize}
         />
       ) : (
-        <GuidedStage script={script} status={status} size={artworkSize} />
+        <GuidedContent script={script} status={status} size={artworkSize} />
       )}
       <View style={styles.spaceBelow} />
     </Screen>

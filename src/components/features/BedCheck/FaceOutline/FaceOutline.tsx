@@ -48,7 +48,7 @@ export function FaceOutline({
   }));
 
   return (
-    <View aria-hidden style={[styles.stage, {width, height}]}>
+    <View aria-hidden style={[styles.container, {width, height}]}>
       <View style={[styles.camera, {width: 2 * radiusX, height: 2 * radiusY}]}>
         {children}
       </View>

@@ -2,6 +2,10 @@ import {StyleSheet} from 'react-native';
 import {colors} from '../../../../theme/colors';
 
 export const styles = StyleSheet.create({
-  stage: {alignSelf: 'center', alignItems: 'center', justifyContent: 'center'},
+  container: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   camera: {overflow: 'hidden', backgroundColor: colors.card},
 });

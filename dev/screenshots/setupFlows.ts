@@ -1,5 +1,5 @@
 import type {ScenarioName} from '../scenarios/scenarios';
-import type {Tour} from './tour';
+import type {Flow} from './flow';
 
 const BEDTIME_CHIP = /^Tonight, /;
 
@@ -17,8 +17,8 @@ const LAUNCH_SCENARIOS: ScenarioName[] = [
   'storage-full',
 ];
 
-export const SETUP_TOURS: Tour[] = [
-  ...LAUNCH_SCENARIOS.map((scenario): Tour => ({
+export const SETUP_FLOWS: Flow[] = [
+  ...LAUNCH_SCENARIOS.map((scenario): Flow => ({
     name: 'launch',
     scenario,
     run: ({capture}) => capture(scenario),
@@ -124,7 +124,7 @@ export const SETUP_TOURS: Tour[] = [
       await capture('wind-down-sheet');
     },
   },
-  ...(['premium-schedules', 'lapsed'] as const).map((scenario): Tour => ({
+  ...(['premium-schedules', 'lapsed'] as const).map((scenario): Flow => ({
     name: 'schedules',
     scenario,
     async run({capture, tap}) {

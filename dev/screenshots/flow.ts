@@ -1,16 +1,16 @@
 import type {PhoneDriver} from '../browser/openPhone';
 import type {PreviewOptions} from '../preview/options';
 
-export interface TourContext extends PhoneDriver {
-  /** Saves the screen as `<tour name>-<stateName>`. */
+export interface FlowContext extends PhoneDriver {
+  /** Saves the screen as `<flow name>-<stateName>`. */
   capture(stateName: string): Promise<void>;
 }
 
 /** A path through the app, from one scenario, that captures the states it passes. */
-export interface Tour extends Pick<
+export interface Flow extends Pick<
   Partial<PreviewOptions>,
   'scenario' | 'platform'
 > {
   name: string;
-  run(context: TourContext): Promise<void>;
+  run(context: FlowContext): Promise<void>;
 }

@@ -20,18 +20,18 @@ function getStepHeading({phase, region}: WindDownStep, t: TFunction): string {
     : t(`windDown.phase.${phase}`);
 }
 
-interface GuidedStageProps {
+interface GuidedContentProps {
   script: WindDownScript;
   status: PlaybackStatus;
   size: number;
 }
 
 /** Renders once per step. */
-export function GuidedStage({
+export function GuidedContent({
   script,
   status,
   size,
-}: GuidedStageProps): ReactElement {
+}: GuidedContentProps): ReactElement {
   const {t} = useTranslation();
   const step = useAppSelector(state =>
     getStep(script, selectPositionSeconds(state)),

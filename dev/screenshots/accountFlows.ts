@@ -1,11 +1,11 @@
 import {CODE_LIFETIME_MINUTES} from '../../src/domain/signIn';
 import {FAKE_SIGN_IN_CODE} from '../../test/fakes/createFakeAccount';
-import type {Tour} from './tour';
+import type {Flow} from './flow';
 
 const PREMIUM_ROW = /^Bedward Premium/;
 const PURCHASE_BUTTON = /^Start \d+ days free/;
 
-export const ACCOUNT_TOURS: Tour[] = [
+export const ACCOUNT_FLOWS: Flow[] = [
   {
     name: 'sign-in',
     scenario: 'free',

@@ -1,9 +1,9 @@
-import type {Tour, TourContext} from './tour';
+import type {Flow, FlowContext} from './flow';
 
 /** The artwork moves to the current step in real time. */
 const ARTWORK_FADE_MS = 3000;
 
-async function passBedCheck(context: TourContext): Promise<void> {
+async function passBedCheck(context: FlowContext): Promise<void> {
   await context.tap('Get Into Bed');
   await context.getText('Bed check').waitFor();
   await context.setPosture('lying');
@@ -11,7 +11,7 @@ async function passBedCheck(context: TourContext): Promise<void> {
   await context.getButton('End').waitFor();
 }
 
-export const NIGHT_TOURS: Tour[] = [
+export const NIGHT_FLOWS: Flow[] = [
   {
     name: 'night',
     scenario: 'ringing',
@@ -79,7 +79,7 @@ export const NIGHT_TOURS: Tour[] = [
       'brown-noise',
       'quiet',
     ] as const
-  ).map((windDown): Tour => ({
+  ).map((windDown): Flow => ({
     name: 'wind-down',
     scenario: `ringing-${windDown}`,
     async run(context) {

@@ -13,7 +13,7 @@ import {SuspensionCaption} from './SuspensionCaption';
 
 const MAX_RING_SIZE = 280;
 
-interface SoundStageProps {
+interface SoundContentProps {
   script: WindDownScript;
   status: PlaybackStatus;
   sound: SleepSound;
@@ -21,12 +21,12 @@ interface SoundStageProps {
 }
 
 /** Renders once a minute. */
-export function SoundStage({
+export function SoundContent({
   script: {durationSeconds},
   status,
   sound,
   size,
-}: SoundStageProps): ReactElement {
+}: SoundContentProps): ReactElement {
   const {t} = useTranslation();
   const remainingMinutes = useAppSelector(state =>
     Math.ceil((durationSeconds - selectPositionSeconds(state)) / 60),
