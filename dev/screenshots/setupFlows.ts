@@ -9,6 +9,7 @@ const LAUNCH_SCENARIOS: ScenarioName[] = [
   'skipped',
   'paused',
   'bedtime-off',
+  'lapsed',
   'permissions-denied',
   'premium-too-many-apps',
   'scheduling-fails',

@@ -37,6 +37,8 @@ export function HomeScene({
           MAX_HORIZON,
           EMPTY_HORIZON + bannerHeight / height / 2,
         )}
+        // On a short screen large text reaches the horizon.
+        darkness={isShort ? 1 : 0}
       />
     );
   }
